@@ -1,0 +1,8 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url).href) } },
+  test: { include: ['{src,dev,scripts,bench}/**/*.test.ts', '*.test.ts'] },
+});
