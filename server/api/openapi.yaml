@@ -47,7 +47,13 @@ paths:
       operationId: searchPlaces
       summary: Search the gazetteer by name or coordinates.
       parameters:
-        - { name: q, in: query, required: true, schema: { type: string, maxLength: 100 } }
+        - {
+            name: q,
+            in: query,
+            required: true,
+            schema: { type: string, maxLength: 100 },
+            x-oapi-codegen-extra-tags: { validate: 'max=100,text' },
+          }
       responses:
         '200':
           description: At most 20 entries, best match first.
@@ -287,8 +293,14 @@ paths:
             name: limit,
             in: query,
             schema: { type: integer, minimum: 1, maximum: 500, default: 100 },
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,gte=1,lte=500' },
           }
-        - { name: offset, in: query, schema: { type: integer, minimum: 0, default: 0 } }
+        - {
+            name: offset,
+            in: query,
+            schema: { type: integer, minimum: 0, default: 0 },
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,gte=0' },
+          }
       responses:
         '200':
           description: Newest first.
@@ -362,6 +374,7 @@ components:
         in: query,
         required: true,
         schema: { type: number, format: double, minimum: -90, maximum: 90 },
+        x-oapi-codegen-extra-tags: { validate: 'gte=-90,lte=90' },
       }
     Longitude:
       {
@@ -369,6 +382,7 @@ components:
         in: query,
         required: true,
         schema: { type: number, format: double, minimum: -180, maximum: 180 },
+        x-oapi-codegen-extra-tags: { validate: 'gte=-180,lte=180' },
       }
     Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
   responses:
@@ -615,9 +629,31 @@ components:
       type: object
       required: [name, lat, lon]
       properties:
-        name: { type: string, minLength: 1, maxLength: 100 }
-        lat: { type: number, format: double, minimum: -90, maximum: 90 }
-        lon: { type: number, format: double, minimum: -180, maximum: 180 }
+        name:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 100,
+            x-oapi-codegen-extra-tags: { validate: 'notblank,max=100,text' },
+          }
+        lat:
+          {
+            type: number,
+            format: double,
+            minimum: -90,
+            maximum: 90,
+            x-go-type: '*float64',
+            x-oapi-codegen-extra-tags: { validate: 'required,gte=-90,lte=90' },
+          }
+        lon:
+          {
+            type: number,
+            format: double,
+            minimum: -180,
+            maximum: 180,
+            x-go-type: '*float64',
+            x-oapi-codegen-extra-tags: { validate: 'required,gte=-180,lte=180' },
+          }
     SavedPlace:
       type: object
       required: [id, name, lat, lon, createdAt]
@@ -631,24 +667,45 @@ components:
       type: object
       required: [email]
       properties:
-        email: { type: string, maxLength: 254 }
+        email:
+          {
+            type: string,
+            maxLength: 254,
+            x-oapi-codegen-extra-tags: { validate: 'notblank,max=254,text' },
+          }
     CodeCredentials:
       type: object
       required: [email, code]
       properties:
-        email: { type: string, maxLength: 254 }
-        code: { type: string }
+        email:
+          {
+            type: string,
+            maxLength: 254,
+            x-oapi-codegen-extra-tags: { validate: 'notblank,max=254,text' },
+          }
+        code: { type: string, x-oapi-codegen-extra-tags: { validate: 'notblank,text' } }
     PasswordCredentials:
       type: object
       required: [email, password]
       properties:
-        email: { type: string, maxLength: 254 }
-        password: { type: string }
+        email:
+          {
+            type: string,
+            maxLength: 254,
+            x-oapi-codegen-extra-tags: { validate: 'notblank,max=254,text' },
+          }
+        password: { type: string, x-oapi-codegen-extra-tags: { validate: 'required' } }
     PasswordInput:
       type: object
       required: [password]
       properties:
-        password: { type: string, minLength: 8, description: 8 characters to 72 bytes. }
+        password:
+          {
+            type: string,
+            minLength: 8,
+            description: 8 characters to 72 bytes.,
+            x-oapi-codegen-extra-tags: { validate: 'min=8' },
+          }
     User:
       type: object
       required: [id, email, hasPassword]
@@ -667,25 +724,108 @@ components:
       description: observedAt is from 30 days ago to 5 minutes ahead.
       required: [id, lat, lon, observedAt, surfaceState]
       properties:
-        id: { type: string, format: uuid }
-        lat: { type: number, format: double, minimum: -90, maximum: 90 }
-        lon: { type: number, format: double, minimum: -180, maximum: 180 }
-        observedAt: { type: string, format: date-time }
-        surfaceState: { $ref: '#/components/schemas/ObservedState' }
-        surfaceTempC: { type: number, format: double, nullable: true, minimum: -60, maximum: 80 }
-        snowDepthCm: { type: number, format: double, nullable: true, minimum: 0, maximum: 1000 }
-        note: { type: string, nullable: true, maxLength: 280 }
+        id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: 'required' } }
+        lat:
+          {
+            type: number,
+            format: double,
+            minimum: -90,
+            maximum: 90,
+            x-go-type: '*float64',
+            x-oapi-codegen-extra-tags: { validate: 'required,gte=-90,lte=90' },
+          }
+        lon:
+          {
+            type: number,
+            format: double,
+            minimum: -180,
+            maximum: 180,
+            x-go-type: '*float64',
+            x-oapi-codegen-extra-tags: { validate: 'required,gte=-180,lte=180' },
+          }
+        observedAt:
+          { type: string, format: date-time, x-oapi-codegen-extra-tags: { validate: 'required' } }
+        surfaceState:
+          {
+            allOf: [$ref: '#/components/schemas/ObservedState'],
+            x-oapi-codegen-extra-tags: { validate: 'required,enum' },
+          }
+        surfaceTempC:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            minimum: -60,
+            maximum: 80,
+            x-oapi-codegen-extra-tags: { validate: 'omitempty,gte=-60,lte=80' },
+          }
+        snowDepthCm:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            minimum: 0,
+            maximum: 1000,
+            x-oapi-codegen-extra-tags: { validate: 'omitempty,gte=0,lte=1000' },
+          }
+        note:
+          {
+            type: string,
+            nullable: true,
+            maxLength: 280,
+            x-oapi-codegen-extra-tags: { validate: 'omitempty,max=280,text' },
+          }
     ObservationPatch:
       type: object
       description: An absent field is kept, null clears it, and 0 is a value.
       properties:
-        lat: { type: number, format: double, minimum: -90, maximum: 90 }
-        lon: { type: number, format: double, minimum: -180, maximum: 180 }
+        lat:
+          {
+            type: number,
+            format: double,
+            minimum: -90,
+            maximum: 90,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,gte=-90,lte=90' },
+          }
+        lon:
+          {
+            type: number,
+            format: double,
+            minimum: -180,
+            maximum: 180,
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,gte=-180,lte=180' },
+          }
         observedAt: { type: string, format: date-time }
-        surfaceState: { $ref: '#/components/schemas/ObservedState' }
-        surfaceTempC: { type: number, format: double, nullable: true, minimum: -60, maximum: 80 }
-        snowDepthCm: { type: number, format: double, nullable: true, minimum: 0, maximum: 1000 }
-        note: { type: string, nullable: true, maxLength: 280 }
+        surfaceState:
+          {
+            allOf: [$ref: '#/components/schemas/ObservedState'],
+            x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' },
+          }
+        surfaceTempC:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            minimum: -60,
+            maximum: 80,
+            x-oapi-codegen-extra-tags: { validate: 'omitempty,gte=-60,lte=80' },
+          }
+        snowDepthCm:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            minimum: 0,
+            maximum: 1000,
+            x-oapi-codegen-extra-tags: { validate: 'omitempty,gte=0,lte=1000' },
+          }
+        note:
+          {
+            type: string,
+            nullable: true,
+            maxLength: 280,
+            x-oapi-codegen-extra-tags: { validate: 'omitempty,max=280,text' },
+          }
     Observation:
       type: object
       required:

@@ -1,0 +1,9 @@
+// Package api holds the OpenAPI contract between the server and the app.
+package api
+
+import _ "embed"
+
+// Document is the content of openapi.yaml.
+//
+//go:embed openapi.yaml
+var Document []byte

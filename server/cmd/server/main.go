@@ -1,0 +1,42 @@
+// Command server runs the Rimeline API. Environment variables configure it; see docs/deployment.md.
+package main
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+
+	"rimeline/server/internal/app"
+	"rimeline/server/internal/config"
+)
+
+func main() {
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := run(ctx, env.ToMap(os.Environ()), logger)
+	stop()
+	if err != nil {
+		logger.Error("server failed", "error", err)
+		os.Exit(1)
+	}
+	logger.Info("server stopped")
+}
+
+func run(ctx context.Context, environment map[string]string, logger *slog.Logger) error {
+	cfg, err := config.Parse(environment)
+	if err != nil {
+		return err
+	}
+	return app.Run(ctx, app.Options{
+		Config:   cfg,
+		Logger:   logger,
+		Now:      time.Now,
+		OnListen: func(address net.Addr) { logger.Info("server listening", "address", address.String()) },
+	})
+}

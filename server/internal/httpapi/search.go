@@ -1,0 +1,4 @@
+package httpapi
+
+// SearchHandlers serves the gazetteer's operations.
+type SearchHandlers struct{}

@@ -1,0 +1,79 @@
+// Package httpapi serves the operations of api/openapi.yaml with Fiber.
+package httpapi
+
+import (
+	"log/slog"
+	"time"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/compress"
+	"github.com/gofiber/fiber/v3/middleware/cors"
+
+	"rimeline/server/internal/httpapi/oapi"
+)
+
+const (
+	maxBodyBytes   = 16 * 1024
+	maxHeaderBytes = 8 * 1024
+	readTimeout    = 10 * time.Second
+	writeTimeout   = 30 * time.Second
+	idleTimeout    = 75 * time.Second
+	corsMaxAge     = time.Hour
+)
+
+// Handlers implements every operation.
+type Handlers struct {
+	*HealthHandlers
+	*SearchHandlers
+	*AccountHandlers
+	pendingOperations
+}
+
+type (
+	pendingOperations  struct{ pendingOperations2 }
+	pendingOperations2 struct{ pendingOperations3 }
+	pendingOperations3 struct{ oapi.StrictServerInterface }
+)
+
+// Options configures the middleware.
+type Options struct {
+	Logger             *slog.Logger
+	Now                func() time.Time
+	RateLimitPerMinute int
+	TrustedProxies     []string
+	CORSOrigins        []string
+}
+
+// NewServer returns a Fiber app that routes requests to handlers.
+func NewServer(handlers Handlers, options Options) *fiber.App {
+	server := fiber.New(fiber.Config{
+		BodyLimit:      maxBodyBytes,
+		ReadBufferSize: maxHeaderBytes,
+		ReadTimeout:    readTimeout,
+		WriteTimeout:   writeTimeout,
+		IdleTimeout:    idleTimeout,
+		ErrorHandler:   newErrorHandler(options.Logger),
+		// Request strings outlive their request as cache keys and in WebSocket handlers.
+		Immutable:          true,
+		TrustProxy:         true,
+		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: options.TrustedProxies},
+		ProxyHeader:        fiber.HeaderXForwardedFor,
+		EnableIPValidation: true,
+	})
+
+	server.Use(newRequestLogger(options.Logger), newPanicRecovery(options.Logger))
+	if len(options.CORSOrigins) > 0 {
+		server.Use(cors.New(cors.Config{
+			AllowOrigins:  options.CORSOrigins,
+			AllowHeaders:  []string{fiber.HeaderAuthorization, fiber.HeaderContentType},
+			ExposeHeaders: []string{fiber.HeaderRetryAfter},
+			MaxAge:        int(corsMaxAge.Seconds()),
+		}))
+	}
+	server.Use(setRequestContext, newRequestLimiter(options.RateLimitPerMinute, options.Now), requireJSONBody, compress.New())
+
+	// The last middleware runs first, so a 401 takes precedence over a 422.
+	middlewares := []oapi.StrictMiddlewareFunc{newValidationMiddleware(), handlers.authenticate}
+	oapi.RegisterHandlers(server, oapi.NewStrictHandler(handlers, middlewares))
+	return server
+}
