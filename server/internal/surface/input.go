@@ -90,6 +90,7 @@ type Options struct {
 	Position geo.Position
 	// ExactElevationM, if set, refines the temperatures to that elevation.
 	ExactElevationM *float64
-	// Observations may be in any order. Those too distant or too old are ignored.
+	// Observations may be in any order, but of two with the same ObservedAt the later element is
+	// the newer. Those too distant or too old are ignored.
 	Observations []Observation
 }
