@@ -6,15 +6,19 @@ import axios, { type AxiosInstance } from 'axios';
 import { readVariable } from '../../dev/services/environment.ts';
 import type { Position } from '../../dev/services/open-meteo/geography.ts';
 import { fetchLatestCode } from '../../dev/services/smtp-sink.ts';
-import { signInWithCode } from '../../dev/services/test-logins.ts';
+import { signInWithCode, type BackendUrls } from '../../dev/services/test-logins.ts';
 import type { components } from '../../src/services/api/schema.ts';
 
 export type Schemas = components['schemas'];
 
+export function getBackendUrls(): BackendUrls {
+  return { apiUrl: readVariable('E2E_API_URL'), inboxUrl: readVariable('E2E_INBOX_URL') };
+}
+
 /** A client that calls the API directly, also while the page is offline. */
 export function createApiClient(token?: string): AxiosInstance {
   return axios.create({
-    baseURL: readVariable('E2E_API_URL'),
+    baseURL: getBackendUrls().apiUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     proxy: false,
   });
@@ -26,15 +30,14 @@ export function createEmail(): string {
 
 /** Waits until a code has been sent to `email`, and returns the latest. */
 export async function readCode(email: string): Promise<string> {
-  const fetchCode = (): Promise<string> => fetchLatestCode(readVariable('E2E_INBOX_URL'), email);
+  const fetchCode = (): Promise<string> => fetchLatestCode(getBackendUrls().inboxUrl, email);
   await expect(fetchCode).toPass({ timeout: 10_000 });
   return fetchCode();
 }
 
 /** Creates an account with a unique e-mail address. */
 export async function createAccount(password?: string): Promise<Schemas['Session']> {
-  const urls = { apiUrl: readVariable('E2E_API_URL'), inboxUrl: readVariable('E2E_INBOX_URL') };
-  const { token, user } = await signInWithCode(urls, createEmail());
+  const { token, user } = await signInWithCode(getBackendUrls(), createEmail());
   if (password) await createApiClient(token).put('/account/password', { password });
   return { token, user: { ...user, hasPassword: Boolean(password) } };
 }

@@ -21,6 +21,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const { colorScheme, width, height } of VARIANTS) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
+    // eslint-disable-next-line sonarjs/no-fixed-wait-in-tests
     await page.waitForTimeout(TRANSITION_DURATION_MS);
     await page.waitForFunction(
       () =>

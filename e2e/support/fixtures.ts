@@ -5,7 +5,7 @@ import { LOOPBACK_HOST } from '../../dev/services/loopback.ts';
 
 /** Blocks requests that leave loopback, and fails a test whose page throws an uncaught error. */
 export const test = baseTest.extend({
-  // Playwright reads a fixture's dependencies from this destructuring pattern.
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   baseURL: async ({}, provide) => {
     await provide(readVariable('E2E_APP_URL'));
   },

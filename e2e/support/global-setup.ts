@@ -6,9 +6,10 @@ import { buildApiServer, waitUntilHealthy } from '../../dev/services/api-server.
 import { dropDatabase, ensureDatabase, replaceDatabaseName } from '../../dev/services/database.ts';
 import { readVariable } from '../../dev/services/environment.ts';
 import { findFreePort, LOOPBACK_HOST } from '../../dev/services/loopback.ts';
-import { startFakeOpenMeteo } from '../../dev/services/open-meteo/server.ts';
+import { SAMPLE_SOURCE_NAME, startFakeOpenMeteo } from '../../dev/services/open-meteo/server.ts';
 import {
   BUILD_DIRECTORY,
+  isRunning,
   runCommand,
   startProcess,
   stopProcess,
@@ -57,13 +58,13 @@ async function startBackend(resources: AsyncDisposableStack): Promise<BackendUrl
       REDIS_URL: readVariable('E2E_REDIS_URL'),
       SMTP_URL: smtpSink.smtpUrl,
       OPEN_METEO_URL: openMeteo.url,
-      FORECAST_SOURCE_NAME: 'Sample data',
+      FORECAST_SOURCE_NAME: SAMPLE_SOURCE_NAME,
       RATE_LIMIT_PER_MINUTE: '1000000',
     },
   });
   resources.defer(() => stopProcess(server));
   const apiUrl = `http://${address}`;
-  await waitUntilHealthy(server, apiUrl).catch((error: unknown) => {
+  await waitUntilHealthy(`${apiUrl}/healthz`, () => isRunning(server)).catch((error: unknown) => {
     throw new Error(`The API server did not start; see ${SERVER_LOG_PATH}.`, { cause: error });
   });
   return { apiUrl, inboxUrl: smtpSink.inboxUrl };

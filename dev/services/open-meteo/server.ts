@@ -13,8 +13,9 @@ import {
 import { getExactElevation } from './geography.ts';
 import { forecastQuerySchema, positionQuerySchema } from './query.ts';
 
+export const SAMPLE_SOURCE_NAME = 'Sample data';
+
 interface FakeOpenMeteoOptions {
-  port?: number;
   getNow?: () => Date;
   /** A recorded /v1/forecast response to serve for every position. */
   recordingPath?: string;
@@ -42,7 +43,6 @@ function handleElevation(parameters: unknown, recording?: ForecastResponse): Rep
 }
 
 export async function startFakeOpenMeteo({
-  port,
   getNow = () => new Date(),
   recordingPath,
 }: FakeOpenMeteoOptions = {}): Promise<RunningService> {
@@ -58,5 +58,5 @@ export async function startFakeOpenMeteo({
   const server = createServer((request, response) => {
     sendJson(response, ...routeRequest(parseRequestUrl(request.url)));
   });
-  return listenOnLoopback(server, port);
+  return listenOnLoopback(server);
 }
