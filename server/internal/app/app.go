@@ -54,14 +54,16 @@ func wireHandlers(options Options, database *postgres.Database) (httpapi.Handler
 	if err != nil {
 		return httpapi.Handlers{}, nil, err
 	}
-	accounts, err := wireAccounts(options, database, nil)
+	weather := wireWeatherCache(options, database)
+	accounts, err := wireAccounts(options, database, weather)
 	if err != nil {
 		return httpapi.Handlers{}, nil, err
 	}
 	return httpapi.Handlers{
-		HealthHandlers:  &httpapi.HealthHandlers{Database: database},
-		SearchHandlers:  searchHandlers,
-		AccountHandlers: accounts.handlers,
+		HealthHandlers:   &httpapi.HealthHandlers{Database: database},
+		ForecastHandlers: wireForecast(options, weather, noObservations{}),
+		SearchHandlers:   searchHandlers,
+		AccountHandlers:  accounts.handlers,
 	}, accounts.workers, nil
 }
 

@@ -24,6 +24,7 @@ const (
 // Handlers implements every operation.
 type Handlers struct {
 	*HealthHandlers
+	*ForecastHandlers
 	*SearchHandlers
 	*AccountHandlers
 	pendingOperations

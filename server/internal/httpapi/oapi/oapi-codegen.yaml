@@ -7,5 +7,7 @@ generate:
 output-options:
   nullable-type: true
   skip-prune: true
+  overlay:
+    path: overlay.yaml
 compatibility:
   always-prefix-enum-values: true
