@@ -1,7 +1,12 @@
 package app
 
-import "rimeline/server/internal/httpapi"
+import (
+	"rimeline/server/internal/gazetteer"
+	"rimeline/server/internal/httpapi"
+)
 
+// wireSearch builds the index in the background, so that forecasts are served without that delay.
 func wireSearch() (*httpapi.SearchHandlers, error) {
-	return &httpapi.SearchHandlers{}, nil
+	go gazetteer.Load() //nolint:errcheck // Load returns the same error to every handler that calls it.
+	return &httpapi.SearchHandlers{LoadIndex: gazetteer.Load}, nil
 }
