@@ -1,0 +1,101 @@
+// Renders the scene's images into assets/scene. All randomness is seeded.
+// Usage: node scripts/artwork/generate.ts [group ...]
+import { SCENE_FRAMES } from '../../src/constants/scene-geometry.ts';
+import { isGlossySurface } from '../../src/constants/scene-surfaces.ts';
+import { CLOUD_RENDERERS, colorizeClouds } from './clouds.ts';
+import { DEPTH_PALETTE, LANDSCAPE_PALETTES } from './landscape-palettes.ts';
+import { renderLandscape } from './landscape.ts';
+import { LIGHTINGS, renderLighting } from './lighting.ts';
+import { writeImage, writeImageIndex } from './output.ts';
+import {
+  renderFreezingRain,
+  renderMoon,
+  renderRain,
+  renderSnowfall,
+  renderStars,
+} from './particles.ts';
+import { renderForestReflection, renderRoad, renderSpecular } from './road.ts';
+import { SURFACE_SHADERS } from './surfaces.ts';
+import { renderThumbnail, THUMBNAIL_GROUND_COVERS } from './thumbnails.ts';
+
+function getKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
+  return Object.keys(record) as Key[];
+}
+
+async function writeLandscapes(): Promise<void> {
+  for (const [groundCover, palette] of Object.entries(LANDSCAPE_PALETTES)) {
+    const image = renderLandscape(SCENE_FRAMES.landscape, palette).toImage();
+    await writeImage(`landscape/${groundCover}`, image, { quality: 66, alphaQuality: 50 });
+  }
+}
+
+async function writeLighting(): Promise<void> {
+  const depthMap = renderLandscape(SCENE_FRAMES.lighting, DEPTH_PALETTE);
+  for (const lighting of LIGHTINGS) {
+    const image = renderLighting(lighting, depthMap).toImage();
+    await writeImage(`lighting/${lighting}`, image, { quality: 75 });
+  }
+}
+
+async function writeRoads(): Promise<void> {
+  const forestReflection = renderForestReflection();
+  for (const surface of getKeys(SURFACE_SHADERS)) {
+    const image = renderRoad(surface, forestReflection).toImage();
+    await writeImage(`road/${surface}`, image, { quality: 62, alphaQuality: 40 });
+    if (isGlossySurface(surface)) {
+      await writeImage(`specular/${surface}`, renderSpecular(surface).toImage(), {
+        alphaQuality: 72,
+      });
+    }
+  }
+}
+
+async function writeClouds(): Promise<void> {
+  for (const [texture, renderClouds] of Object.entries(CLOUD_RENDERERS)) {
+    const grayscale = renderClouds();
+    for (const phase of ['day', 'twilight', 'night'] as const) {
+      const image = colorizeClouds(grayscale, phase).toImage();
+      await writeImage(`clouds/${phase}/${texture}`, image, { quality: 80, alphaQuality: 72 });
+    }
+  }
+}
+
+async function writeParticles(): Promise<void> {
+  const rasters = {
+    'precipitation/rain': renderRain(),
+    'precipitation/freezingRain': renderFreezingRain(),
+    'precipitation/snow': renderSnowfall(),
+    'sky/stars': renderStars(),
+    'sky/moon': renderMoon(),
+  };
+  for (const [key, raster] of Object.entries(rasters)) {
+    await writeImage(key, raster.toImage(), { quality: 75, alphaQuality: 50 });
+  }
+}
+
+async function writeThumbnails(): Promise<void> {
+  for (const condition of getKeys(THUMBNAIL_GROUND_COVERS)) {
+    for (const phase of ['day', 'night'] as const) {
+      const image = await renderThumbnail(condition, phase);
+      await writeImage(`thumbnail/${phase}/${condition}`, image, { quality: 66 });
+    }
+  }
+}
+
+const GROUP_WRITERS = new Map([
+  ['landscapes', writeLandscapes],
+  ['lighting', writeLighting],
+  ['roads', writeRoads],
+  ['clouds', writeClouds],
+  ['particles', writeParticles],
+  ['thumbnails', writeThumbnails],
+]);
+
+const allGroups = [...GROUP_WRITERS.keys()];
+const requestedGroups = process.argv.slice(2);
+for (const group of requestedGroups.length > 0 ? requestedGroups : allGroups) {
+  const writeGroup = GROUP_WRITERS.get(group);
+  if (!writeGroup) throw new Error(`Unknown group "${group}"; expected ${allGroups.join(', ')}`);
+  await writeGroup();
+}
+await writeImageIndex();

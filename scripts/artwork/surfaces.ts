@@ -1,0 +1,158 @@
+import type { RoadSurface } from '../../src/domain/scene-ground.ts';
+import {
+  applyReflection,
+  getTrackDistanceM,
+  sampleCracks,
+  sampleGrain,
+  shadeAsphalt,
+  type Material,
+  type SurfacePoint,
+} from './asphalt.ts';
+import { getRelief, ROAD_HALF_WIDTH_M, sampleGround, type RoadPosition } from './camera.ts';
+import { mixColors, scaleColor, type Color } from './color.ts';
+import { LANDSCAPE_PALETTES, sampleRamp } from './landscape-palettes.ts';
+import { getFalloff, smoothstep } from './math.ts';
+import { sampleCells } from './noise.ts';
+
+// Water reflects neutral gray and ice reflects cyan, so that the two never look alike.
+const WATER_REFLECTION: Color = [206, 216, 228];
+const ICE_REFLECTION: Color = [150, 206, 246];
+const CLEAR_ICE: Color = [4, 16, 36];
+const MILKY_ICE: Color = [146, 190, 216];
+const RIME: Color = [232, 241, 252];
+const PACKED_SNOW: Color = [122, 132, 152];
+const WET_SLUSH: Color = [104, 94, 82];
+const DRY_SLUSH: Color = [208, 204, 198];
+
+function shadeWet(point: SurfacePoint): Material {
+  const rut = getFalloff(getTrackDistanceM(point), 0.42);
+  const puddle = smoothstep(0.36, 0.52, 0.55 * rut + 0.7 * sampleGround(point, 1, 2.4, 51, 5));
+  const { centerDistance } = sampleCells(point.lateralM / 0.5, point.distanceM / 0.62, 52);
+  const rings =
+    Math.sin(centerDistance * 44) *
+    getFalloff(centerDistance - 0.2, 0.14) *
+    smoothstep(45, 100, point.y);
+  const film = 0.3 + 0.2 * sampleGrain(point, 53) + 0.1 * sampleGround(point, 0.15, 9, 50);
+  const strength = film + puddle * (0.68 + 0.36 * rings);
+  return {
+    color: applyReflection(shadeAsphalt(point, 0.36), point, WATER_REFLECTION, strength),
+    gloss: 0.12 + 0.3 * puddle,
+  };
+}
+
+function shadeFrost(point: SurfacePoint): Material {
+  const track = getFalloff(getTrackDistanceM(point), 0.3);
+  const density = (0.6 + 0.3 * sampleGround(point, 0.6, 1.4, 54, 6)) * (1 - 0.72 * track);
+  const crystals = sampleGrain(point, 55);
+  const sparkle = smoothstep(0.5, 0.7, crystals) * (1 - track);
+  return {
+    color: mixColors(shadeAsphalt(point, 0.72), RIME, density * (1 + 0.6 * crystals) + sparkle),
+    gloss: sparkle,
+  };
+}
+
+/** Milky ice with a white rim wherever noise exceeds `threshold`, on asphalt of `brightness`. */
+function shadeIceSheet(point: SurfacePoint, threshold: number, brightness: number): Material {
+  const thickness = sampleGround(point, 1.6, 3.1, 63, 5) - threshold;
+  const cover = smoothstep(0, 0.025, thickness);
+  const asphalt = shadeAsphalt(point, brightness * (1 - 0.35 * smoothstep(-0.14, 0, thickness)));
+  if (cover === 0) return { color: asphalt, gloss: 0 };
+  const opacity = 0.62 + 0.35 * sampleGround(point, 0.6, 2.2, 57, 5);
+  const body = mixColors(mixColors(asphalt, CLEAR_ICE, 0.2), MILKY_ICE, opacity);
+  const rim = getFalloff(thickness, 0.06) * (0.7 + 0.5 * sampleGrain(point, 58));
+  const ice = mixColors(
+    applyReflection(body, point, scaleColor(ICE_REFLECTION, 1.15), 0.75),
+    RIME,
+    rim + 0.85 * sampleCracks(point, 0.6, 59),
+  );
+  return { color: mixColors(asphalt, ice, cover), gloss: 0.85 * cover };
+}
+
+function shadeBlackIce(point: SurfacePoint): Material {
+  const glaze = applyReflection(
+    mixColors(shadeAsphalt(point, 0.2), CLEAR_ICE, 0.35),
+    point,
+    ICE_REFLECTION,
+    0.56 + 0.2 * sampleGround(point, 1.8, 1.2, 60),
+  );
+  const edgeM = Math.abs(point.lateralM) + 0.55 * sampleGround(point, 0.5, 1.1, 61, 6);
+  const rime = smoothstep(ROAD_HALF_WIDTH_M - 0.7, ROAD_HALF_WIDTH_M, edgeM);
+  const whiteness =
+    rime * (0.75 + 0.7 * sampleGrain(point, 62)) + 0.42 * sampleCracks(point, 0.9, 63);
+  return { color: mixColors(glaze, RIME, whiteness), gloss: 1 - rime };
+}
+
+function getSlushHeightM(position: RoadPosition): number {
+  const lumps = sampleGround(position, 0.3, 0.7, 64, 5);
+  const edgeM =
+    getTrackDistanceM(position) + 0.2 * lumps + 0.16 * sampleGround(position, 0.3, 6, 65, 2);
+  return smoothstep(0.18, 0.56, edgeM) * (0.05 + 0.035 * lumps);
+}
+
+function shadeSlush(point: SurfacePoint): Material {
+  const heightM = getSlushHeightM(point);
+  const cover = smoothstep(0, 0.01, heightM + 0.004 * sampleGrain(point, 66));
+  const slush = scaleColor(
+    mixColors(WET_SLUSH, DRY_SLUSH, heightM / 0.062),
+    1 + 0.5 * getRelief(point, getSlushHeightM),
+  );
+  const water = applyReflection(shadeAsphalt(point, 0.36), point, WATER_REFLECTION, 0.42);
+  return { color: mixColors(water, slush, cover), gloss: 0.3 * (1 - cover) };
+}
+
+function getSnowTrackCover(position: RoadPosition, halfWidthM: number): number {
+  const edgeM = getTrackDistanceM(position) + 0.07 * sampleGround(position, 0.2, 0.9, 67);
+  return smoothstep(halfWidthM + 0.09, halfWidthM - 0.07, edgeM);
+}
+
+function shadeSnowCover(point: SurfacePoint, trackHalfWidthM: number): Color {
+  const relief = getRelief(
+    point,
+    (position) =>
+      0.03 * sampleGround(position, 0.45, 9, 68, 3) +
+      0.018 * sampleGround(position, 0.4, 0.7, 69) -
+      0.06 * getSnowTrackCover(position, trackHalfWidthM + 0.07),
+  );
+  const brightness = 0.8 + 0.6 * relief + 0.08 * sampleGrain(point, 70);
+  return sampleRamp(LANDSCAPE_PALETTES.snow.snow, brightness);
+}
+
+function shadeSnow(point: SurfacePoint): Material {
+  const halfWidthM = 0.17;
+  const tread =
+    Math.sin(point.distanceM * 42 + getTrackDistanceM(point) * 50) * smoothstep(70, 150, point.y);
+  const wear = 0.72 + 0.55 * sampleGround(point, 0.07, 5, 71) + 0.12 * tread;
+  const cover = getSnowTrackCover(point, halfWidthM);
+  return {
+    color: mixColors(shadeSnowCover(point, halfWidthM), PACKED_SNOW, cover * wear),
+    gloss: 0,
+  };
+}
+
+function shadeGlazedSnow(point: SurfacePoint): Material {
+  const halfWidthM = 0.33;
+  const cover = getSnowTrackCover(point, halfWidthM);
+  const body = mixColors(CLEAR_ICE, MILKY_ICE, 0.22 + 0.3 * sampleGround(point, 0.14, 4, 72));
+  const glaze = applyReflection(body, point, ICE_REFLECTION, 0.7);
+  const ice = mixColors(glaze, RIME, 0.6 * sampleCracks(point, 0.5, 73));
+  return { color: mixColors(shadeSnowCover(point, halfWidthM), ice, cover), gloss: cover };
+}
+
+/** Diagonal hatching without asphalt or markings, as charts mark missing data. */
+function shadeUnknown({ x, y }: SurfacePoint): Material {
+  const stripe = smoothstep(-0.12, 0.12, Math.sin((x + y) * 0.26));
+  return { color: mixColors([122, 122, 120], [172, 171, 166], stripe), gloss: 0 };
+}
+
+export const SURFACE_SHADERS: Record<RoadSurface, (point: SurfacePoint) => Material> = {
+  dry: (point) => ({ color: shadeAsphalt(point, 1), gloss: 0 }),
+  wet: shadeWet,
+  frost: shadeFrost,
+  slush: shadeSlush,
+  snow: shadeSnow,
+  glazedSnow: shadeGlazedSnow,
+  localIce: (point) => shadeIceSheet(point, 0.17, 0.88),
+  moderateIce: (point) => shadeIceSheet(point, -0.36, 0.62),
+  blackIce: shadeBlackIce,
+  unknown: shadeUnknown,
+};

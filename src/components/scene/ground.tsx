@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { SCENE_FRAMES } from '@/constants/scene-geometry';
+import { isGlossySurface } from '@/constants/scene-surfaces';
+import type { Scene } from '@/domain/scene';
+
+import { ImageLayer } from './image-layer';
+import type { Size } from './stage';
+
+const DIFFUSE_SPECULAR_OPACITY = 0.5;
+
+export function Ground({ scene, size }: { scene: Scene; size: Size }): ReactNode {
+  const { groundCover, surface, fogDensity, lighting, lightSource } = scene;
+  return (
+    <>
+      <ImageLayer
+        imageKey={`landscape/${groundCover}`}
+        frame={SCENE_FRAMES.landscape}
+        size={size}
+      />
+      <ImageLayer imageKey={`road/${surface}`} frame={SCENE_FRAMES.road} size={size} />
+      <ImageLayer
+        imageKey={fogDensity > 0 ? 'lighting/haze' : null}
+        opacity={fogDensity}
+        frame={SCENE_FRAMES.lighting}
+        size={size}
+      />
+      <ImageLayer
+        imageKey={lighting && `lighting/${lighting.texture}`}
+        opacity={lighting?.opacity}
+        frame={SCENE_FRAMES.lighting}
+        size={size}
+      />
+      <ImageLayer
+        imageKey={isGlossySurface(surface) ? `specular/${surface}` : null}
+        opacity={lightSource === null ? DIFFUSE_SPECULAR_OPACITY : 1}
+        frame={SCENE_FRAMES.specular}
+        size={size}
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Image, type ImageStyle, type StyleProp } from 'react-native';
+
+import { SCENE_IMAGES } from '../../../assets/scene';
+
+export type SceneImageKey = keyof typeof SCENE_IMAGES;
+
+interface SceneImageProps {
+  imageKey: SceneImageKey;
+  style: StyleProp<ImageStyle>;
+}
+
+export function SceneImage({ imageKey, style }: SceneImageProps): ReactNode {
+  return (
+    <Image
+      source={SCENE_IMAGES[imageKey]}
+      style={style}
+      fadeDuration={0}
+      accessibilityIgnoresInvertColors
+      testID={`scene-image-${imageKey}`}
+    />
+  );
+}
