@@ -63,6 +63,8 @@ func (c Config) validate() error {
 	check(isURL(c.SMTPURL, "smtp", "smtps"), "SMTP_URL must be an smtp:// or smtps:// URL")
 	check(mailFromErr == nil, "MAIL_FROM must be an e-mail address, got %q", c.MailFrom)
 	check(isOrigin(c.OpenMeteoURL), "OPEN_METEO_URL must be an http:// or https:// origin without a path")
+	check(c.OpenMeteoAPIKey == "" || !strings.Contains(c.OpenMeteoURL, "//api.open-meteo.com"),
+		"OPEN_METEO_API_KEY requires OPEN_METEO_URL=https://customer-api.open-meteo.com")
 	check(c.ForecastCacheTTL > 0, "FORECAST_CACHE_TTL must be positive, got %s", c.ForecastCacheTTL)
 	check(c.RateLimitPerMinute > 0, "RATE_LIMIT_PER_MINUTE must be positive, got %d", c.RateLimitPerMinute)
 	for _, proxy := range c.TrustedProxies {

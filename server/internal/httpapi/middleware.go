@@ -74,6 +74,12 @@ func requireJSONBody(c fiber.Ctx) error {
 	return c.Next()
 }
 
+// disableCaching keeps proxies and the phone's HTTP cache from storing tokens or serving a run without the newest report.
+func disableCaching(c fiber.Ctx) error {
+	c.Set(fiber.HeaderCacheControl, "no-store")
+	return c.Next()
+}
+
 func newPanicRecovery(logger *slog.Logger) fiber.Handler {
 	return recoverer.New(recoverer.Config{
 		EnableStackTrace: true,

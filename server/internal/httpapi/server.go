@@ -3,11 +3,13 @@ package httpapi
 
 import (
 	"log/slog"
+	"slices"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/compress"
 	"github.com/gofiber/fiber/v3/middleware/cors"
+	"github.com/valyala/fasthttp"
 
 	"rimeline/server/internal/httpapi/oapi"
 )
@@ -62,7 +64,7 @@ func NewServer(handlers Handlers, options Options) *fiber.App {
 		EnableIPValidation: true,
 	})
 
-	server.Use(newRequestLogger(options.Logger), newPanicRecovery(options.Logger))
+	server.Use(newRequestLogger(options.Logger), newPanicRecovery(options.Logger), disableCaching)
 	if len(options.CORSOrigins) > 0 {
 		server.Use(cors.New(cors.Config{
 			AllowOrigins:  options.CORSOrigins,
@@ -76,5 +78,18 @@ func NewServer(handlers Handlers, options Options) *fiber.App {
 	// The last middleware runs first, so a 401 takes precedence over a 422.
 	middlewares := []oapi.StrictMiddlewareFunc{newValidationMiddleware(), handlers.authenticate}
 	oapi.RegisterHandlers(server, oapi.NewStrictHandler(handlers, middlewares))
+	routeUnknownMethods(server)
 	return server
+}
+
+// routeUnknownMethods makes the router answer an unknown method with 404 or 405, like TRACE, which no route has.
+// Fiber would answer 501 as plain text, before any middleware runs.
+func routeUnknownMethods(server *fiber.App) {
+	knownMethods, handleRequest := server.Config().RequestMethods, server.Server().Handler
+	server.Server().Handler = func(ctx *fasthttp.RequestCtx) {
+		if !slices.Contains(knownMethods, string(ctx.Method())) {
+			ctx.Request.Header.SetMethod(fiber.MethodTrace)
+		}
+		handleRequest(ctx)
+	}
 }
