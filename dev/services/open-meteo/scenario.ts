@@ -65,7 +65,7 @@ const TODAY_VARIANTS: Day[] = [
 
 /**
  * From 03:00 to 06:00, 0.3 mm of drizzle falls on a dry road. Ground and dew point are both at
- * −1 °C, so none of it evaporates. The ice is local from 09:00 and has thawed by noon.
+ * −1 °C, so none of it evaporates. The road thaws from 09:00.
  */
 const BLACK_ICE_MORNING: Episode[] = [
   createEpisode(9, 10, { airTempC: 1.5, groundOffsetC: -1, dewDepressionC: 1.8 }),
@@ -94,18 +94,22 @@ const WINDY_PERIOD: Day[] = [
 const FROST_PERIOD: Day[] = [
   createDay('clear', -2, 340),
   createDay('clear', -7, 380),
-  createDay('cirrus', -2, 300, [createFrost(1, 9, -4)]),
+  createDay('cirrus', -2, 300, [
+    createFrost(1, 9, -4),
+    // 0.1 mm on a frozen road leaves moderate ice.
+    createPrecipitation('drizzle', 21, 22, { airTempC: 0.3, groundOffsetC: -2.5 }),
+  ]),
   createDay('cumulus', 3, 220, [createFog(6, 10)]),
 ];
 
 const SNOW_PERIOD: Day[] = [
   createDay('cirrus', -2, 150),
   createDay('overcast', -4, 70, [
-    createPrecipitation('snow', 9, 18),
-    createPrecipitation('freezingRain', 3, 6, { airTempC: -1.5 }),
+    createPrecipitation('snow', 6, 18),
     createPrecipitation('heavySnow', 12, 15, { windMs: 8, gustMs: 13 }),
   ]),
   createDay('overcast', 4, 180, [
+    createPrecipitation('freezingRain', 2, 5, { airTempC: -1 }),
     createPrecipitation('sleet', 9, 12, { airTempC: 1.8 }),
     createEpisode(14, 30, { airTempC: 6.5 }),
   ]),
