@@ -63,7 +63,7 @@ export default defineConfig([
         {
           patterns: [
             {
-              regex: '(^|/)(dev|test|e2e)/',
+              regex: '(^@?|/)(dev|test|e2e)/',
               message: 'Production code must not import development code.',
             },
           ],

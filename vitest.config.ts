@@ -1,8 +1,10 @@
-import { fileURLToPath } from 'node:url';
-
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url).href) } },
-  test: { include: ['{src,dev,scripts,bench}/**/*.test.ts', '*.test.ts'] },
+  resolve: { tsconfigPaths: true },
+  test: {
+    include: ['{src,dev,scripts,bench}/**/*.test.ts', '*.test.ts'],
+    env: { TZ: 'Europe/Oslo' },
+    setupFiles: ['test/vitest-setup.ts'],
+  },
 });
