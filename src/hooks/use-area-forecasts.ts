@@ -1,0 +1,72 @@
+import { useQueries } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { ForecastRun } from '@/domain/forecast';
+import {
+  createForecastQuery,
+  invalidateForecasts,
+  loadForecasts,
+  type ForecastTarget,
+} from '@/services/forecast-queries';
+
+import { useAutoUpdate } from './use-auto-update';
+import { useServices } from './use-services';
+
+export interface AreaForecast {
+  /** The newest run, stored or fetched. It can be outdated or expired. */
+  run: ForecastRun | null;
+  /** True until there is a run or a request has failed. */
+  isLoading: boolean;
+  /** The failure of the latest request. `run` is kept. */
+  error: Error | null;
+}
+
+interface AreaForecasts {
+  /** In the order of `targets`. */
+  forecasts: AreaForecast[];
+  refreshForecasts: () => Promise<void>;
+}
+
+/**
+ * Loads the area runs of `targets`, whose ids must be distinct: stored runs first, then a few requests
+ * at a time. It loads when the screen gains focus, the targets change or the network returns.
+ */
+export function useAreaForecasts(targets: readonly ForecastTarget[]): AreaForecasts {
+  const services = useServices();
+  const isFocused = useIsFocused();
+  const queries = targets.map((target) => ({
+    ...createForecastQuery(services, target, 'area'),
+    enabled: false,
+  }));
+  const forecasts = useQueries({ queries }).map(({ data, isPending, error }) => ({
+    run: data ?? null,
+    isLoading: isPending,
+    error,
+  }));
+
+  const targetsKey = JSON.stringify(queries.map((query) => query.queryKey));
+  const startLoading = useEffectEvent((signal: AbortSignal) =>
+    loadForecasts(services, targets, signal),
+  );
+  useEffect(() => {
+    if (!isFocused) return;
+    const controller = new AbortController();
+    void startLoading(controller.signal);
+    const subscription = addNetworkStateListener(({ isConnected }) => {
+      if (isConnected) void startLoading(controller.signal);
+    });
+    return () => {
+      controller.abort();
+      subscription.remove();
+    };
+  }, [isFocused, targetsKey]);
+
+  async function refreshForecasts(): Promise<void> {
+    await Promise.all([invalidateForecasts(services), loadForecasts(services, targets)]);
+  }
+  useAutoUpdate(isFocused ? forecasts.map((forecast) => forecast.run) : [], refreshForecasts);
+
+  return { forecasts, refreshForecasts };
+}

@@ -1,0 +1,7 @@
+import type { SessionState } from '@/services/session';
+
+import { useServices, useStore } from './use-services';
+
+export function useSession(): SessionState {
+  return useStore(useServices().session);
+}

@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { ForecastRun } from '@/domain/forecast';
+import { createTimeFormatter, type TimeFormatter } from '@/utils/time';
+
+export const Uses24HourClockContext = createContext(true);
+
+/** Formats in the zone of `run`, or in the phone's zone for null, in the phone's clock style. */
+export function useTimeFormatter(run: ForecastRun | null): TimeFormatter {
+  return createTimeFormatter(run, use(Uses24HourClockContext));
+}

@@ -1,0 +1,28 @@
+import * as SecureStore from 'expo-secure-store';
+import { Alert, Appearance, Linking, Share } from 'react-native';
+
+import type { Confirmation, PlatformAdapters } from '../platform-adapters';
+
+function confirmAction({ title, message, confirmLabel }: Confirmation): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: 'Cancel', style: 'cancel', onPress: () => resolve(false) },
+        { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
+
+export const nativeAdapters: PlatformAdapters = {
+  secureStore: SecureStore,
+  confirmAction,
+  shareText: async (text) => {
+    await Share.share({ message: text });
+  },
+  openSystemSettings: () => Linking.openSettings(),
+  setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme ?? 'auto'),
+};
