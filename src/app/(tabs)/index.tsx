@@ -1,0 +1,1 @@
+export { ForecastUnavailable as default } from '@/components/forecast/forecast-unavailable';

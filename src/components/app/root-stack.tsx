@@ -1,0 +1,37 @@
+import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { HEADING_FONT } from '@/constants/theme';
+
+const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerBackButtonDisplayMode: 'minimal',
+  headerShadowVisible: false,
+  headerTitleStyle: { fontFamily: HEADING_FONT, fontSize: 22 },
+  // Charts and the map take horizontal drags, so the iOS back gesture starts at the edge only.
+  fullScreenGestureEnabled: false,
+};
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'formSheet',
+  headerShown: false,
+  sheetAllowedDetents: [1],
+  sheetCornerRadius: 24,
+  sheetGrabberVisible: true,
+};
+
+export function RootStack(): ReactNode {
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Rimeline' }} />
+      <Stack.Screen name="summary" options={SHEET_OPTIONS} />
+      <Stack.Screen name="sign-in" options={SHEET_OPTIONS} />
+      <Stack.Screen name="nearby-reports" options={SHEET_OPTIONS} />
+      <Stack.Screen name="diagram" options={{ title: '16-day diagram' }} />
+      <Stack.Screen name="text" options={{ title: 'Text forecast' }} />
+      <Stack.Screen name="map" options={{ title: 'Map' }} />
+      <Stack.Screen name="trip" options={{ title: 'Trip' }} />
+      <Stack.Screen name="my-observations" options={{ title: 'My observations' }} />
+      <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
+    </Stack>
+  );
+}

@@ -1,0 +1,13 @@
+import { resetFakeApi } from './fake-api';
+import { resetFakeDevice } from './fake-device';
+import { NOW_MS } from './fixtures';
+import { storedItems } from './memory-storage';
+
+beforeEach(() => {
+  jest.restoreAllMocks();
+  jest.clearAllMocks();
+  jest.useFakeTimers({ now: NOW_MS });
+  storedItems.clear();
+  resetFakeApi();
+  resetFakeDevice();
+});
