@@ -12,7 +12,7 @@ const (
 	vapourTransferPerWind = 0.0015
 	vapourGasConstant     = 461.5 // J/kg/K
 	// trafficDryingShare is the share of unfrozen water that tyres remove each hour.
-	trafficDryingShare = 0.1
+	trafficDryingShare = 0.3
 	// roadSnowWearShare is the share of road snow that traffic and ploughs remove each hour.
 	roadSnowWearShare = 0.05
 
