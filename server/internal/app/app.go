@@ -61,7 +61,7 @@ func wireHandlers(options Options, database *postgres.Database) (httpapi.Handler
 	}
 	return httpapi.Handlers{
 		HealthHandlers:   &httpapi.HealthHandlers{Database: database},
-		ForecastHandlers: wireForecast(options, weather, noObservations{}),
+		ForecastHandlers: wireForecast(options, weather, accounts.observations),
 		SearchHandlers:   searchHandlers,
 		AccountHandlers:  accounts.handlers,
 	}, accounts.workers, nil
