@@ -1,0 +1,9 @@
+import type { TempTrend } from '@/domain/forecast';
+
+import type { ColorScheme } from './theme';
+
+/** Wind arrow colors on a card: blue for a cold air mass, red for a warm one. */
+export const TEMP_TREND_COLORS: Record<ColorScheme, Record<TempTrend, string>> = {
+  light: { cold: '#1F5FD1', neutral: '#6B675C', warm: '#D11F35' },
+  dark: { cold: '#62A8E5', neutral: '#A8A292', warm: '#FF6B7A' },
+};
