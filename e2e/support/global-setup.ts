@@ -28,7 +28,7 @@ async function exportPreview(): Promise<void> {
   if (process.env.E2E_SKIP_EXPORT) return;
   await runCommand(
     'npx',
-    ['expo', 'export', 'dev', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY],
+    ['expo', 'export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY, 'dev'],
     {
       // Metro caches inlined EXPO_PUBLIC_ values under TMPDIR, so this export has its own.
       env: { ...process.env, EXPO_PUBLIC_API_URL: API_PREFIX, TMPDIR: OUTPUT_DIRECTORY },
