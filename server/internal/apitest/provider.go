@@ -9,14 +9,18 @@ import (
 	"rimeline/server/internal/openmeteo/openmeteotest"
 )
 
-// StartWithProvider is like Start, with a stand-in for Open-Meteo that serves NewForecast.
+// StartWithProvider is like Start with UseDryWeather, and also returns the stand-in.
 func StartWithProvider(tb testing.TB, options ...Option) (*Server, *openmeteotest.Server) {
 	tb.Helper()
-	provider := openmeteotest.Start(tb)
-	useProvider := func(server *Server) { server.Config.OpenMeteoURL = provider.URL }
-	server := Start(tb, append([]Option{useProvider}, options...)...)
-	provider.SetForecast(server.NewForecast())
-	return server, provider
+	server := Start(tb, append([]Option{UseDryWeather}, options...)...)
+	return server, server.provider
+}
+
+// UseDryWeather is an Option that connects the server to a stand-in for Open-Meteo that serves NewForecast.
+func UseDryWeather(server *Server) {
+	server.provider = openmeteotest.Start(server.tb)
+	server.provider.SetForecast(server.NewForecast())
+	server.Config.OpenMeteoURL = server.provider.URL
 }
 
 // NewForecast returns constant dry weather around the server's current hour.

@@ -29,6 +29,7 @@ var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 
 // Request describes one API call.
 type Request struct {
+	// Method is GET if empty.
 	Method string
 	// Path includes the query string.
 	Path string

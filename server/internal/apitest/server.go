@@ -19,6 +19,7 @@ import (
 	"rimeline/server/internal/app"
 	"rimeline/server/internal/config"
 	"rimeline/server/internal/faultproxy"
+	"rimeline/server/internal/openmeteo/openmeteotest"
 	"rimeline/server/internal/postgres/postgrestest"
 )
 
@@ -32,10 +33,11 @@ type Server struct {
 	Config config.Config
 	Clock  *Clock
 
-	tb     testing.TB
-	client *http.Client
-	logs   logBuffer
-	stop   func()
+	tb       testing.TB
+	client   *http.Client
+	logs     logBuffer
+	provider *openmeteotest.Server
+	stop     func()
 }
 
 // Option changes Config or Clock before the server starts.

@@ -2,6 +2,7 @@
 package faultproxy
 
 import (
+	"context"
 	"io"
 	"net"
 	"net/url"
@@ -100,7 +101,7 @@ func (p *Proxy) acceptConnections(listener *net.TCPListener) {
 }
 
 func (p *Proxy) forwardConnection(client *net.TCPConn) {
-	target, err := net.Dial("tcp", p.targetAddress)
+	target, err := new(net.Dialer).DialContext(context.Background(), "tcp", p.targetAddress)
 	if err != nil {
 		resetConnection(client)
 		return
