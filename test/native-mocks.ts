@@ -21,7 +21,7 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), useCalendars: jest.fn() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3, Highest: 5 },
+  Accuracy: { Balanced: 3, High: 4 },
   getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
