@@ -24,8 +24,14 @@ func TestNearestReturnsThePlaceAndItsDistance(t *testing.T) {
 func TestNearestAgreesWithALinearScan(t *testing.T) {
 	index := loadIndex(t)
 	positions := []geo.Position{
-		{Lat: 90}, {Lat: -90}, {}, {Lat: -48.88, Lon: -123.39},
-		{Lat: -16.5, Lon: 180}, {Lat: -16.5, Lon: -180}, {Lat: 66.3, Lon: 179.99}, {Lat: 64.7, Lon: -179.99},
+		{Lat: 90},
+		{Lat: -90},
+		{},
+		{Lat: -48.88, Lon: -123.39},
+		{Lat: -16.5, Lon: 180},
+		{Lat: -16.5, Lon: -180},
+		{Lat: 66.3, Lon: 179.99},
+		{Lat: 64.7, Lon: -179.99},
 	}
 	random := rand.New(rand.NewPCG(1, 2)) //nolint:gosec // The sample must be reproducible.
 	for range 10 {
