@@ -316,6 +316,9 @@ paths:
     get:
       operationId: watchObservations
       summary: Open a WebSocket for changes within 10 km.
+      description: >-
+        The server closes the socket whenever a change could be missed, so a client refetches after
+        reconnecting.
       parameters:
         - $ref: '#/components/parameters/Latitude'
         - $ref: '#/components/parameters/Longitude'
@@ -325,6 +328,7 @@ paths:
         '400': { $ref: '#/components/responses/BadRequest' }
         '422': { $ref: '#/components/responses/InvalidInput' }
         '429': { $ref: '#/components/responses/RateLimited' }
+        '503': { $ref: '#/components/responses/Unavailable' }
   /observations/{id}:
     patch:
       operationId: updateObservation

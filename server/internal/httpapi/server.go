@@ -29,14 +29,7 @@ type Handlers struct {
 	*ForecastHandlers
 	*SearchHandlers
 	*AccountHandlers
-	pendingOperations
 }
-
-type (
-	pendingOperations  struct{ pendingOperations2 }
-	pendingOperations2 struct{ pendingOperations3 }
-	pendingOperations3 struct{ oapi.StrictServerInterface }
-)
 
 // Options configures the middleware.
 type Options struct {

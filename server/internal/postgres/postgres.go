@@ -44,6 +44,8 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	if connConfig.ConnectTimeout == 0 {
 		connConfig.ConnectTimeout = defaultConnectTimeout
 	}
+	// A replica that is partitioned during a transaction would otherwise hold its row locks until TCP times out.
+	connConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "15s"
 	pool := stdlib.OpenDB(*connConfig)
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
