@@ -1,4 +1,8 @@
+import type { QuantityLimits } from '@/utils/quantity-input';
+import { formatQuantity, type UnitSystem } from '@/utils/units';
+
 import type { ForecastStep } from './forecast';
+import { getStepCondition, ROAD_CONDITION_LABELS } from './road-condition';
 
 export const EDITABLE_ALERT_TYPES = ['newSnow', 'surfaceWater', 'gust', 'lowVisibility'] as const;
 
@@ -13,6 +17,13 @@ export const DEFAULT_THRESHOLDS: AlertThresholds = {
   surfaceWater: { value: 1, enabled: true },
   gust: { value: 20, enabled: true },
   lowVisibility: { value: 200, enabled: true },
+};
+
+export const THRESHOLD_LIMITS: Record<EditableAlertType, QuantityLimits> = {
+  newSnow: { quantity: 'snow', min: 0.1, max: 100 },
+  surfaceWater: { quantity: 'water', min: 0.1, max: 50 },
+  gust: { quantity: 'speed', min: 1, max: 60 },
+  lowVisibility: { quantity: 'visibility', min: 10, max: 10_000 },
 };
 
 export const ALERT_LABELS: Record<AlertType, string> = {
@@ -45,4 +56,19 @@ export function getStepAlerts(step: ForecastStep, thresholds: AlertThresholds): 
     return type === 'lowVisibility' ? value <= threshold.value : value >= threshold.value;
   });
   return [...step.alerts, ...editableAlerts];
+}
+
+/** Names each alert of `step` with its grade or value: "Black ice", "Strong gusts 24 m/s". */
+export function describeAlerts(
+  step: ForecastStep,
+  { thresholds, units }: { thresholds: AlertThresholds; units: UnitSystem },
+): string[] {
+  return getStepAlerts(step, thresholds).map((type) => {
+    if (type === 'ice' || type === 'frost')
+      return ROAD_CONDITION_LABELS[
+        getStepCondition({ surfaceState: type, iceLevel: step.iceLevel })
+      ];
+    const value = ALERT_VALUE_GETTERS[type](step);
+    return `${ALERT_LABELS[type]} ${formatQuantity(THRESHOLD_LIMITS[type].quantity, value, units)}`;
+  });
 }

@@ -4,6 +4,7 @@ import type { UnitSystem } from '@/utils/units';
 
 import { DEFAULT_THRESHOLDS, EDITABLE_ALERT_TYPES } from './alerts';
 import { OVERLAY_DAY_OPTIONS } from './step-selection';
+import { getAirVariables, GROUND_VARIABLES } from './step-variables';
 
 export const DIAGRAM_VARIABLES = [
   'surfaceTempC',
@@ -25,6 +26,8 @@ export const DIAGRAM_VARIABLES = [
 
 export type DiagramVariable = (typeof DIAGRAM_VARIABLES)[number];
 
+export const TREATMENT_LEAD_HOURS = { min: 0.5, max: 12, increment: 0.5 };
+
 export const settingsSchema = z.object({
   units: z.enum(['metric', 'imperial']),
   diagramVars: z.array(z.enum(DIAGRAM_VARIABLES)),
@@ -42,6 +45,15 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** Returns the enabled diagram variables, without those that Air- hides. */
+export function getVisibleDiagramVariables(
+  diagramVars: readonly DiagramVariable[],
+  airMinus: boolean,
+): DiagramVariable[] {
+  const variables = [...GROUND_VARIABLES, ...getAirVariables(airMinus)];
+  return diagramVars.filter((field) => variables.some((variable) => variable.field === field));
+}
 
 /** Regions that use both °F and miles. */
 const IMPERIAL_REGION_CODES = new Set([

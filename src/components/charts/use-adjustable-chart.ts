@@ -1,6 +1,6 @@
 import type { ViewProps } from 'react-native';
 
-import { ALERT_LABELS, getStepAlerts } from '@/domain/alerts';
+import { describeAlerts } from '@/domain/alerts';
 import type { ForecastRun, ForecastStep } from '@/domain/forecast';
 import { getStepCondition, ROAD_CONDITION_LABELS } from '@/domain/road-condition';
 import type { Settings } from '@/domain/settings';
@@ -11,12 +11,12 @@ import { formatQuantity } from '@/utils/units';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-function describeStep(step: ForecastStep, { units, thresholds }: Settings): string {
+function describeStep(step: ForecastStep, settings: Settings): string {
   const sentences = [ROAD_CONDITION_LABELS[getStepCondition(step)]];
   if (step.surfaceTempC !== null)
-    sentences.push(`Road ${formatQuantity('temperature', step.surfaceTempC, units)}`);
-  const alertLabels = getStepAlerts(step, thresholds).map((type) => ALERT_LABELS[type]);
-  if (alertLabels.length > 0) sentences.push(`Alerts: ${alertLabels.join(', ')}`);
+    sentences.push(`Road ${formatQuantity('temperature', step.surfaceTempC, settings.units)}`);
+  const alerts = describeAlerts(step, settings);
+  if (alerts.length > 0) sentences.push(`Alerts: ${alerts.join(', ')}`);
   return sentences.join('. ');
 }
 
