@@ -23,9 +23,14 @@ func TestMain(m *testing.M) {
 	m.Run()
 }
 
+// drawRandom returns a generator for bulk data, which rapid would be slow to draw value by value.
+func drawRandom(t *rapid.T, label string) *rand.Rand {
+	return rand.New(rand.NewPCG(rapid.Uint64().Draw(t, label), 0)) //nolint:gosec // Test data must be reproducible.
+}
+
 // drawWeather returns complete weather that varies from hour to hour around a drawn temperature.
 func drawWeather(t *rapid.T) *scenario {
-	random := rand.New(rand.NewPCG(rapid.Uint64().Draw(t, "weatherSeed"), 0))
+	random := drawRandom(t, "weatherSeed")
 	meanTempC := rapid.Float64Range(-30, 30).Draw(t, "meanTempC")
 	wetShare := rapid.Float64Range(0, 1).Draw(t, "wetShare")
 	snowDepthM := rapid.Float64Range(-0.1, 2).Draw(t, "snowDepthM")
@@ -69,7 +74,7 @@ func drawObservations(t *rapid.T, s *scenario) {
 
 // drawGaps removes rows, blanks variables and shifts the series by any number of seconds.
 func drawGaps(t *rapid.T, s *scenario) {
-	random := rand.New(rand.NewPCG(rapid.Uint64().Draw(t, "gapSeed"), 0))
+	random := drawRandom(t, "gapSeed")
 	gapShare := rapid.Float64Range(0, 1).Draw(t, "gapShare")
 	shiftSeconds := rapid.Int64Range(-30*86400, 30*86400).Draw(t, "shiftSeconds")
 	s.setAll(func(h *surface.Hour) {
