@@ -1,7 +1,7 @@
 import { sampleGround, type GroundPoint, type RoadPosition } from './camera.ts';
 import { mixColors, scaleColor, type Color } from './color.ts';
 import { getFalloff, smoothstep } from './math.ts';
-import { sampleCells, sampleNoise } from './noise.ts';
+import { sampleCellBorderDistance, sampleNoise } from './noise.ts';
 
 export interface SurfacePoint extends GroundPoint {
   /** Share of the mirror direction that trees do not block, from 0 to 1. */
@@ -28,7 +28,7 @@ export function getTrackDistanceM({ lateralM, distanceM }: RoadPosition): number
 
 /** Aggregate texture in stage space, which fades with distance. */
 export function sampleGrain({ x, y }: GroundPoint, seed: number): number {
-  return sampleNoise(x * 0.95, y * 1.3, seed) * smoothstep(-20, 110, y) * smoothstep(420, 130, y);
+  return sampleNoise(x * 0.95, y * 1.3, seed) * smoothstep(-20, 110, y) * smoothstep(340, 110, y);
 }
 
 /** Coverage of an irregular, partly hidden network of cracks with cells of `cellSizeM`. */
@@ -37,9 +37,9 @@ export function sampleCracks(point: GroundPoint, cellSizeM: number, seed: number
     smoothstep(-0.15, 0.35, sampleGround(point, 1.6, 3, seed, 2)) * smoothstep(20, 80, point.y);
   if (visibility === 0) return 0;
   const warp = 0.09 * sampleGround(point, 0.4, 0.6, seed + 1, 3);
-  const { borderDistance } = sampleCells(
+  const borderDistance = sampleCellBorderDistance(
     point.lateralM / cellSizeM + warp,
-    point.distanceM / cellSizeM / 1.8 + warp,
+    point.distanceM / cellSizeM / 1.3 + warp,
     seed,
   );
   return visibility * smoothstep((0.0032 * point.distanceM) / cellSizeM, 0, borderDistance);
@@ -60,9 +60,9 @@ export function shadeAsphalt(point: GroundPoint, brightness: number): Color {
     0.13 * getFalloff(getTrackDistanceM(point), 0.32) +
     0.06 * sampleGround(point, 0.25, 14, 43, 3) +
     0.06 * sampleGround(point, 1.2, 2.2, 44, 5) +
-    0.17 * grain -
-    0.3 * sampleCracks(point, 2.3, 45);
-  const paint = (0.88 + 0.35 * grain) * (0.7 + 0.3 * brightness);
+    0.22 * grain -
+    0.2 * sampleCracks(point, 2.3, 45);
+  const paint = (0.88 + 0.35 * grain) * (0.92 + 0.08 * brightness);
   const dashOffsetM = ((distanceM + 4.2) % DASH_PERIOD_M) - DASH_PERIOD_M / 2;
   const centerLine =
     getLineCoverage(lateralM, 0.06, distanceM) * getLineCoverage(dashOffsetM, 1.2, distanceM * 4);

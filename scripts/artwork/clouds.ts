@@ -1,8 +1,7 @@
 import { SCENE_FRAMES } from '../../src/constants/scene-geometry.ts';
 import type { CloudTexture } from '../../src/domain/scene-sky.ts';
-import type { LightPhase } from '../../src/domain/sun.ts';
 import { drawCloudVolume, subdivideBillow, type Billow } from './cloud-volume.ts';
-import { BLACK, mixColors, WHITE, type Color } from './color.ts';
+import { BLACK, mixColors, WHITE } from './color.ts';
 import { getFalloff, smoothstep } from './math.ts';
 import { createRandom, sampleFractal } from './noise.ts';
 import { Raster } from './raster.ts';
@@ -10,23 +9,23 @@ import { Raster } from './raster.ts';
 type CumulusPlacement = readonly [centerX: number, baseY: number, width: number];
 
 const FRAME = SCENE_FRAMES.clouds;
-const VOLUME_PIXELS_PER_UNIT = 1.6;
-const SHEET_PIXELS_PER_UNIT = 1.2;
+const VOLUME_PIXELS_PER_UNIT = 1.4;
+const STRATUS_PIXELS_PER_UNIT = 1.3;
+const CIRRUS_PIXELS_PER_UNIT = 0.95;
 
 /** A sky with less cover uses a prefix of this list. */
 // prettier-ignore
 const CUMULUS_PLACEMENTS: CumulusPlacement[] = [
-  [-72, -72, 112], [112, -84, 128], [30, -42, 58], [310, -70, 120],
-  [-165, -128, 130], [215, -48, 76], [10, -152, 150], [385, -46, 70], [270, -168, 160],
-  [-30, -36, 70], [95, -38, 80], [-110, -215, 200], [150, -228, 210], [15, -88, 120],
-  [205, -108, 140], [380, -236, 180], [395, -92, 130], [-150, -60, 96],
+  [-66, -60, 128], [122, -68, 140], [22, -36, 62], [310, -62, 136],
+  [-168, -112, 150], [215, -44, 90], [0, -138, 176], [392, -42, 84], [262, -150, 190],
+  [-36, -26, 96], [92, -28, 104], [-120, -196, 270], [130, -206, 280], [10, -78, 150],
+  [176, -112, 190], [350, -222, 260], [384, -88, 170], [-150, -48, 120], [20, -272, 290],
 ];
 
-const CLOUD_COLORS: Record<LightPhase, { shadow: Color; highlight: Color; horizon: Color }> = {
-  day: { shadow: [92, 108, 136], highlight: [255, 254, 250], horizon: [196, 210, 226] },
-  twilight: { shadow: [70, 60, 108], highlight: [255, 196, 164], horizon: [226, 160, 146] },
-  night: { shadow: [14, 21, 46], highlight: [98, 116, 164], horizon: [44, 60, 104] },
-};
+const STORM_TOWERS = [
+  { centerX: 318, height: 112 },
+  { centerX: -8, height: 160 },
+];
 
 function renderCumulus(cloudCount: number): Raster {
   const raster = new Raster(FRAME, VOLUME_PIXELS_PER_UNIT);
@@ -36,7 +35,7 @@ function renderCumulus(cloudCount: number): Raster {
     const peakOffset = random(-0.16, 0.16);
     const billows = Array.from({ length: 11 }, (_, index) => {
       const offset = (index / 10 - 0.5) * 0.86;
-      const radius = width * (0.05 + random(0.05, 0.13) * getFalloff(offset - peakOffset, 0.3));
+      const radius = width * (0.05 + random(0.06, 0.15) * getFalloff(offset - peakOffset, 0.3));
       const y = baseY - width * 0.03 - radius * random(0.1, 0.85);
       return { x: centerX + offset * width, y, z: width * random(-0.1, 0.1), radius };
     });
@@ -56,27 +55,34 @@ function sampleTiled(x: number, row: number, cellCount: number, seed: number, oc
 
 function createStormBillows(centerX: number, baseY: number, height: number): Billow[] {
   const random = createRandom(centerX);
-  const tower = Array.from({ length: 44 }, () => {
-    const level = random(0, 1) ** 1.8;
-    const spread = height * (0.17 + 0.62 * getFalloff(level, 0.2));
+  const tower = Array.from({ length: 90 }, () => {
+    const offset = random(-1, 0.7);
+    const topLevel = 0.16 + 0.62 * getFalloff(offset - 0.05, 0.62);
     return {
-      x: centerX + spread * random(-1, 1),
-      y: baseY - height * (0.08 + 0.68 * level),
-      z: height * random(-0.1, 0.1),
-      radius: height * random(0.09, 0.16),
+      x: centerX + height * offset,
+      y: baseY - height * (0.07 + topLevel * random(0, 1)),
+      z: height * random(-0.12, 0.12),
+      radius: height * random(0.1, 0.17),
     };
   });
-  const anvil = Array.from({ length: 260 }, () => {
-    const offset = random(-0.7, 1);
-    const radius = height * (0.018 + 0.12 * getFalloff(offset, 0.5));
-    return {
-      x: centerX + offset * height * 0.85,
-      y: baseY - height * (0.98 + random(-0.012, 0.012) - 0.04 * offset * offset) + radius,
-      z: height * random(-0.16, 0.16),
-      radius,
-    };
+  return tower.flatMap((billow) => subdivideBillow(billow, 2, random));
+}
+
+/** Draws the fibrous ice cloud that spreads from the top of a storm tower. */
+function drawAnvil(raster: Raster, centerX: number, baseY: number, height: number): void {
+  raster.fill((x, y) => {
+    const wrappedX = x - centerX - Math.round((x - centerX) / FRAME.width) * FRAME.width;
+    const offset = wrappedX / height - 0.15;
+    const level = (baseY - y) / height + 0.07 * offset * offset - 0.05 * offset;
+    const fibers = sampleTiled(x, (level - 0.12 * offset * offset) * 13, 9, 99, 5);
+    const halfWidth = 0.5 + 0.85 * smoothstep(0.55, 1.05, level) ** 2;
+    const alpha =
+      smoothstep(0, 0.36, halfWidth - Math.abs(offset) + 0.26 * fibers) *
+      smoothstep(1.1, 1.03, level + 0.05 * fibers) *
+      smoothstep(0.35, 0.55, level);
+    const brightness = 0.32 + 0.55 * smoothstep(0.6, 1.05, level) + 0.1 * offset + 0.14 * fibers;
+    return { color: mixColors(BLACK, WHITE, brightness), alpha };
   });
-  return [...tower.flatMap((billow) => subdivideBillow(billow, 2, random)), ...anvil];
 }
 
 function renderCumulonimbus(): Raster {
@@ -86,8 +92,10 @@ function renderCumulonimbus(): Raster {
     const rainShafts = 0.55 + 0.6 * sampleTiled(x + y * 0.3, y / 200, 14, 92, 3);
     return { color: BLACK, alpha: rainShafts * smoothstep(baseY - 26, baseY - 10, y) };
   });
-  drawCloudVolume(raster, createStormBillows(322, baseY, 138), baseY);
-  drawCloudVolume(raster, createStormBillows(12, baseY, 164), baseY);
+  for (const { centerX, height } of STORM_TOWERS) {
+    drawAnvil(raster, centerX, baseY, height);
+    drawCloudVolume(raster, createStormBillows(centerX, baseY, height), baseY);
+  }
   return raster;
 }
 
@@ -97,25 +105,25 @@ function getPerspectiveRow(y: number): number {
 }
 
 function renderStratus(): Raster {
-  return new Raster(FRAME, SHEET_PIXELS_PER_UNIT).fill((x, y) => {
+  return new Raster(FRAME, STRATUS_PIXELS_PER_UNIT).fill((x, y) => {
     const row = getPerspectiveRow(y) + 0.035 * sampleTiled(x, y / 30, 14, 93, 3);
     const nearness = smoothstep(-30, -220, y);
     const sampleThickness = (sampleRow: number) =>
-      nearness * sampleTiled(x, sampleRow * 5, 5, 94, 5) +
+      nearness * sampleTiled(x, sampleRow * 6, 5, 94, 6) +
       (1 - nearness) * sampleTiled(x, sampleRow * 6.5, 8, 95, 5);
     const thickness = sampleThickness(row);
     const relief = thickness - sampleThickness(row + 0.035);
-    const brightness = 0.56 + 0.1 * nearness - 0.3 * thickness + 0.22 * relief;
+    const brightness = 0.48 + 0.14 * nearness - 0.3 * thickness + 0.34 * relief;
     return { color: mixColors(BLACK, WHITE, brightness), alpha: 1 };
   });
 }
 
 function renderCirrus(): Raster {
-  return new Raster(FRAME, SHEET_PIXELS_PER_UNIT).fill((x, y) => {
+  return new Raster(FRAME, CIRRUS_PIXELS_PER_UNIT).fill((x, y) => {
     const row = getPerspectiveRow(y) + 0.24 * sampleTiled(x + y, y / 170, 2, 96, 2);
-    const band = smoothstep(-0.08, 0.6, sampleTiled(x, row * 5, 3, 97, 3));
+    const band = smoothstep(-0.22, 0.42, sampleTiled(x, row * 5, 3, 97, 3));
     const fibers = 0.6 + 0.75 * sampleTiled(x + row * 500, row * 30, 9, 98, 4);
-    return { color: WHITE, alpha: 0.85 * band * fibers * smoothstep(-15, -70, y) };
+    return { color: WHITE, alpha: 0.95 * band * fibers * smoothstep(-15, -70, y) };
   });
 }
 
@@ -128,12 +136,3 @@ export const CLOUD_RENDERERS: Record<CloudTexture, () => Raster> = {
   stratus: renderStratus,
   cirrus: renderCirrus,
 };
-
-export function colorizeClouds(grayscale: Raster, phase: LightPhase): Raster {
-  const { shadow, highlight, horizon } = CLOUD_COLORS[phase];
-  return new Raster(FRAME, grayscale.pixelsPerUnit).fill((x, y) => {
-    const { color, alpha } = grayscale.getPixel(x, y);
-    const litColor = mixColors(shadow, highlight, (color[0] / 255 - 0.25) / 0.68);
-    return { color: mixColors(litColor, horizon, 0.7 * smoothstep(-75, 0, y)), alpha };
-  });
-}

@@ -1,4 +1,5 @@
 import { projectToStage, type RoadPosition } from './camera.ts';
+import { BLACK } from './color.ts';
 import { applyHaze, sampleRamp, type LandscapePalette } from './landscape-palettes.ts';
 import { createRandom, sampleNoise, type Random } from './noise.ts';
 import type { Point, Raster } from './raster.ts';
@@ -130,13 +131,17 @@ export function drawForest(raster: Raster, palette: LandscapePalette): void {
   }
 }
 
+/** A rough surface stretches a reflection toward the viewer. */
+function mirrorPoint({ x, y }: Point, axisY: number): Point {
+  return { x, y: axisY + (axisY - y) * 1.5 };
+}
+
 /** Draws each tree's silhouette mirrored about its base, as a glossy road reflects it. */
 export function drawForestReflection(raster: Raster): void {
   for (const tree of TREES) {
     const baseY = projectToStage(tree).y;
-    const mirrorPoint = ({ x, y }: Point): Point => ({ x, y: baseY + (baseY - y) * 1.5 });
     traceTree(tree, 0, (start, end, width) => {
-      raster.drawLine(mirrorPoint(start), mirrorPoint(end), width, [0, 0, 0]);
+      raster.drawLine(mirrorPoint(start, baseY), mirrorPoint(end, baseY), width, BLACK);
     });
   }
 }

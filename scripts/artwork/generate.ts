@@ -2,7 +2,8 @@
 // Usage: node scripts/artwork/generate.ts [group ...]
 import { SCENE_FRAMES } from '../../src/constants/scene-geometry.ts';
 import { isGlossySurface } from '../../src/constants/scene-surfaces.ts';
-import { CLOUD_RENDERERS, colorizeClouds } from './clouds.ts';
+import { colorizeClouds } from './cloud-colors.ts';
+import { CLOUD_RENDERERS } from './clouds.ts';
 import { DEPTH_PALETTE, LANDSCAPE_PALETTES } from './landscape-palettes.ts';
 import { renderLandscape } from './landscape.ts';
 import { LIGHTINGS, renderLighting } from './lighting.ts';
@@ -25,7 +26,7 @@ function getKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
 async function writeLandscapes(): Promise<void> {
   for (const [groundCover, palette] of Object.entries(LANDSCAPE_PALETTES)) {
     const image = renderLandscape(SCENE_FRAMES.landscape, palette).toImage();
-    await writeImage(`landscape/${groundCover}`, image, { quality: 66, alphaQuality: 50 });
+    await writeImage(`landscape/${groundCover}`, image, { quality: 58, alphaQuality: 20 });
   }
 }
 
@@ -33,7 +34,7 @@ async function writeLighting(): Promise<void> {
   const depthMap = renderLandscape(SCENE_FRAMES.lighting, DEPTH_PALETTE);
   for (const lighting of LIGHTINGS) {
     const image = renderLighting(lighting, depthMap).toImage();
-    await writeImage(`lighting/${lighting}`, image, { quality: 75 });
+    await writeImage(`lighting/${lighting}`, image, { quality: 70, alphaQuality: 75 });
   }
 }
 
@@ -41,21 +42,23 @@ async function writeRoads(): Promise<void> {
   const forestReflection = renderForestReflection();
   for (const surface of getKeys(SURFACE_SHADERS)) {
     const image = renderRoad(surface, forestReflection).toImage();
-    await writeImage(`road/${surface}`, image, { quality: 62, alphaQuality: 40 });
+    await writeImage(`road/${surface}`, image, { quality: 54, alphaQuality: 20 });
     if (isGlossySurface(surface)) {
       await writeImage(`specular/${surface}`, renderSpecular(surface).toImage(), {
-        alphaQuality: 72,
+        alphaQuality: 60,
       });
     }
   }
 }
 
 async function writeClouds(): Promise<void> {
-  for (const [texture, renderClouds] of Object.entries(CLOUD_RENDERERS)) {
-    const grayscale = renderClouds();
+  for (const texture of getKeys(CLOUD_RENDERERS)) {
+    const grayscale = CLOUD_RENDERERS[texture]();
+    // Cumulus is translucent only at its edges, so it needs few alpha levels.
+    const alphaQuality = texture.endsWith('Cumulus') ? 20 : 70;
     for (const phase of ['day', 'twilight', 'night'] as const) {
-      const image = colorizeClouds(grayscale, phase).toImage();
-      await writeImage(`clouds/${phase}/${texture}`, image, { quality: 80, alphaQuality: 72 });
+      const image = colorizeClouds(grayscale, texture, phase).toImage();
+      await writeImage(`clouds/${phase}/${texture}`, image, { quality: 72, alphaQuality });
     }
   }
 }
@@ -75,10 +78,7 @@ async function writeParticles(): Promise<void> {
 
 async function writeThumbnails(): Promise<void> {
   for (const condition of getKeys(THUMBNAIL_GROUND_COVERS)) {
-    for (const phase of ['day', 'night'] as const) {
-      const image = await renderThumbnail(condition, phase);
-      await writeImage(`thumbnail/${phase}/${condition}`, image, { quality: 66 });
-    }
+    await writeImage(`thumbnail/${condition}`, await renderThumbnail(condition), { quality: 56 });
   }
 }
 

@@ -1,7 +1,7 @@
 import type { GroundCover } from '../../src/domain/scene-ground.ts';
 import { BLACK, mixColors, WHITE, type Color } from './color.ts';
 
-export type ColorRamp = readonly [shadow: Color, highlight: Color];
+type ColorRamp = readonly [shadow: Color, highlight: Color];
 
 export interface LandscapePalette {
   grass: ColorRamp;

@@ -20,7 +20,7 @@ const LIGHTING_SHADERS = {
   haze: (depth) => ({ color: [196, 203, 209], alpha: smoothstep(0.02, 0.42, depth) ** 0.8 }),
   overcast: (depth) => ({
     color: mixColors([48, 57, 72], [158, 169, 184], smoothstep(0.1, 0.9, depth)),
-    alpha: interpolate(0.16, 0.8, depth),
+    alpha: interpolate(0.08, 0.9, depth),
   }),
   twilight: (depth, x, y) => {
     const glow = getFalloff(x - LIGHT_SOURCE_X, 120);
@@ -28,12 +28,16 @@ const LIGHTING_SHADERS = {
     const near = mixColors([36, 24, 66], [190, 104, 84], glow * getFalloff(y, 110) * 0.6);
     return {
       color: mixColors(near, distant, smoothstep(0.3, 1.1, depth)),
-      alpha: interpolate(0.52, 0.78, depth) - 0.26 * getHeadlightIntensity(x, y),
+      alpha: 0.42 + 0.24 * smoothstep(45, -5, y) - 0.2 * getHeadlightIntensity(x, y),
     };
   },
   night: (depth, x, y) => ({
-    color: mixColors([5, 12, 38], [18, 32, 76], smoothstep(0.2, 1, depth)),
-    alpha: interpolate(0.72, 0.86, depth) - 0.52 * getHeadlightIntensity(x, y),
+    color: mixColors(
+      [4, 11, 36],
+      [13, 30, 80],
+      smoothstep(0.2, 1, depth) + 0.6 * smoothstep(10, 60, y),
+    ),
+    alpha: 0.72 + 0.08 * smoothstep(45, -5, y) - 0.5 * getHeadlightIntensity(x, y),
   }),
 } satisfies Record<string, LightingShader>;
 
@@ -66,12 +70,14 @@ function drawReflectors(raster: Raster): void {
  */
 export function renderLighting(lighting: Lighting, depthMap: Raster): Raster {
   const shade: LightingShader = LIGHTING_SHADERS[lighting];
+  const isDark = lighting === 'night' || lighting === 'twilight';
+  // Without extra coverage on edge pixels, the daylight layer shows as a bright fringe.
+  const edgeGain = isDark ? 1.8 : 1;
   const raster = new Raster(depthMap.frame, depthMap.pixelsPerUnit).fill((x, y) => {
     const depthPixel = depthMap.getPixel(x, y);
     const { color, alpha } = shade(depthPixel.color[0] / 255, x, y);
-    // Edge pixels get extra coverage; otherwise the daylight layer shows as a bright fringe.
-    return { color, alpha: alpha * clampUnit(depthPixel.alpha * 1.6) };
+    return { color, alpha: alpha * clampUnit(depthPixel.alpha * edgeGain) };
   });
-  if (lighting === 'night' || lighting === 'twilight') drawReflectors(raster);
+  if (isDark) drawReflectors(raster);
   return raster;
 }

@@ -4,7 +4,7 @@ import { clampUnit, interpolate, smoothstep } from './math.ts';
 export type Random = (min: number, max: number) => number;
 
 /** Maps integer coordinates to a uniform value in [0, 1). */
-export function hashCoordinates(column: number, row: number, seed: number): number {
+function hashCoordinates(column: number, row: number, seed: number): number {
   let hash =
     Math.imul(column, 374_761_393) ^ Math.imul(row, 668_265_263) ^ Math.imul(seed, 1_442_695_041);
   hash = Math.imul(hash ^ (hash >>> 15), 739_982_445);
@@ -70,23 +70,18 @@ export function sampleFractal(
   return sum;
 }
 
-/** Worley noise: distances to the nearest feature point and to the border of its cell. */
-export function sampleCells(
-  x: number,
-  y: number,
-  seed: number,
-): { centerDistance: number; borderDistance: number } {
+/** Worley noise: 0 on the borders of a Voronoi diagram, rising toward the cell centers. */
+export function sampleCellBorderDistance(x: number, y: number, seed: number): number {
   let nearest = Infinity;
   let secondNearest = Infinity;
   for (let row = Math.floor(y) - 1; row <= Math.floor(y) + 1; row++) {
     for (let column = Math.floor(x) - 1; column <= Math.floor(x) + 1; column++) {
-      const offsetX = column + hashCoordinates(column, row, seed) - x;
-      const offsetY = row + hashCoordinates(column, row, seed + 1) - y;
+      const offsetX = column + interpolate(0.15, 0.85, hashCoordinates(column, row, seed)) - x;
+      const offsetY = row + interpolate(0.15, 0.85, hashCoordinates(column, row, seed + 1)) - y;
       const squaredDistance = offsetX * offsetX + offsetY * offsetY;
       secondNearest = Math.min(secondNearest, Math.max(nearest, squaredDistance));
       nearest = Math.min(nearest, squaredDistance);
     }
   }
-  const centerDistance = Math.sqrt(nearest);
-  return { centerDistance, borderDistance: Math.sqrt(secondNearest) - centerDistance };
+  return Math.sqrt(secondNearest) - Math.sqrt(nearest);
 }

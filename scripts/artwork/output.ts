@@ -22,7 +22,7 @@ export async function writeImage(key: string, image: Sharp, options: WebpOptions
   const imagePath = getImagePath(key);
   await mkdir(path.dirname(imagePath), { recursive: true });
   const { size } = await image
-    .webp({ effort: 5, smartSubsample: true, ...options })
+    .webp({ effort: 6, smartSubsample: true, ...options })
     .toFile(imagePath);
   console.log(`${key}: ${size} bytes`);
 }

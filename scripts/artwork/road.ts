@@ -1,5 +1,6 @@
 import { LIGHT_SOURCE_X, SCENE_FRAMES } from '../../src/constants/scene-geometry.ts';
 import type { RoadSurface } from '../../src/domain/scene-ground.ts';
+import { sampleGrain } from './asphalt.ts';
 import { projectToGround, ROAD_HALF_WIDTH_M, sampleGround, type GroundPoint } from './camera.ts';
 import type { Color } from './color.ts';
 import { drawForestReflection } from './forest.ts';
@@ -9,8 +10,8 @@ import { Raster } from './raster.ts';
 import { SURFACE_SHADERS } from './surfaces.ts';
 
 const PIXELS_PER_UNIT = 2.4;
-const SPECULAR_PIXELS_PER_UNIT = 1.8;
-const SPECULAR_COLOR: Color = [228, 240, 255];
+const SPECULAR_PIXELS_PER_UNIT = 1.6;
+const SPECULAR_COLOR: Color = [214, 234, 255];
 const BLUR_OFFSETS = [-3, -1.5, 0, 1.5, 3];
 
 /** The road has a ragged edge, and fades out before it bends behind the trees. */
@@ -36,7 +37,7 @@ export function renderRoad(surface: RoadSurface, forestReflection: Raster): Rast
     const point = projectToGround(x, y);
     const alpha = getRoadCoverage(point);
     if (alpha === 0) return null;
-    const mirrorX = x * 0.985 + 2.2 * sampleRipples(point);
+    const mirrorX = x * 0.985 + 1.4 * sampleRipples(point);
     let skyVisibility = 1;
     for (const offset of BLUR_OFFSETS) {
       skyVisibility -= forestReflection.getPixel(mirrorX, y + offset).alpha / BLUR_OFFSETS.length;
@@ -51,10 +52,10 @@ export function renderRoad(surface: RoadSurface, forestReflection: Raster): Rast
 export function renderSpecular(surface: RoadSurface): Raster {
   return new Raster(SCENE_FRAMES.specular, SPECULAR_PIXELS_PER_UNIT).fill((x, y) => {
     const point = projectToGround(x, y);
-    const ripples = sampleRipples(point);
-    const streak = getFalloff(x - LIGHT_SOURCE_X, (8 + 1.35 * Math.sqrt(y)) * (1 + 0.4 * ripples));
+    const roughness = 0.14 * sampleRipples(point) + 0.3 * sampleGrain(point, 83);
+    const streak = getFalloff(x - LIGHT_SOURCE_X, (7 + 1.5 * Math.sqrt(y)) * (1 + roughness));
     const { gloss } = SURFACE_SHADERS[surface]({ ...point, skyVisibility: 1 });
-    const intensity = streak * (0.85 + 0.4 * ripples) * smoothstep(330, 40, y);
+    const intensity = streak * (0.92 + roughness) * smoothstep(270, 50, y);
     return { color: SPECULAR_COLOR, alpha: intensity * gloss * getRoadCoverage(point) };
   });
 }

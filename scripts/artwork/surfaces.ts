@@ -11,79 +11,87 @@ import {
 import { getRelief, ROAD_HALF_WIDTH_M, sampleGround, type RoadPosition } from './camera.ts';
 import { mixColors, scaleColor, type Color } from './color.ts';
 import { LANDSCAPE_PALETTES, sampleRamp } from './landscape-palettes.ts';
-import { getFalloff, smoothstep } from './math.ts';
-import { sampleCells } from './noise.ts';
+import { getFalloff, interpolate, smoothstep } from './math.ts';
 
-// Water reflects neutral gray and ice reflects cyan, so that the two never look alike.
-const WATER_REFLECTION: Color = [206, 216, 228];
-const ICE_REFLECTION: Color = [150, 206, 246];
+// Water reflects neutral gray and ice reflects blue, so that the two never look alike.
+const WATER_REFLECTION: Color = [214, 228, 246];
+const ICE_REFLECTION: Color = [156, 204, 255];
+const GLAZE_REFLECTION: Color = [104, 166, 255];
 const CLEAR_ICE: Color = [4, 16, 36];
-const MILKY_ICE: Color = [146, 190, 216];
+const MILKY_ICE: Color = [168, 200, 226];
 const RIME: Color = [232, 241, 252];
-const PACKED_SNOW: Color = [122, 132, 152];
-const WET_SLUSH: Color = [104, 94, 82];
-const DRY_SLUSH: Color = [208, 204, 198];
+const PACKED_SNOW: Color = [98, 108, 128];
+const WET_SLUSH: Color = [96, 82, 66];
+const DRY_SLUSH: Color = [208, 200, 188];
 
 function shadeWet(point: SurfacePoint): Material {
   const rut = getFalloff(getTrackDistanceM(point), 0.42);
-  const puddle = smoothstep(0.36, 0.52, 0.55 * rut + 0.7 * sampleGround(point, 1, 2.4, 51, 5));
-  const { centerDistance } = sampleCells(point.lateralM / 0.5, point.distanceM / 0.62, 52);
-  const rings =
-    Math.sin(centerDistance * 44) *
-    getFalloff(centerDistance - 0.2, 0.14) *
-    smoothstep(45, 100, point.y);
-  const film = 0.3 + 0.2 * sampleGrain(point, 53) + 0.1 * sampleGround(point, 0.15, 9, 50);
-  const strength = film + puddle * (0.68 + 0.36 * rings);
+  const gutter = smoothstep(2.4, ROAD_HALF_WIDTH_M, Math.abs(point.lateralM));
+  const depth = 0.34 * (rut + gutter) + 0.8 * sampleGround(point, 1.3, 1.3, 51, 5);
+  const grain = sampleGrain(point, 53);
+  const puddle = smoothstep(0.2, 0.44, depth + 0.1 * grain);
+  const film = 0.42 + 0.3 * depth + 0.3 * grain + 0.14 * sampleGround(point, 0.15, 9, 50);
+  const strength = interpolate(film, 1.05, puddle);
   return {
-    color: applyReflection(shadeAsphalt(point, 0.36), point, WATER_REFLECTION, strength),
-    gloss: 0.12 + 0.3 * puddle,
+    color: applyReflection(shadeAsphalt(point, 0.26), point, WATER_REFLECTION, strength),
+    gloss: 0.14 + 0.4 * puddle,
   };
 }
 
 function shadeFrost(point: SurfacePoint): Material {
-  const track = getFalloff(getTrackDistanceM(point), 0.3);
-  const density = (0.6 + 0.3 * sampleGround(point, 0.6, 1.4, 54, 6)) * (1 - 0.72 * track);
+  const track = getFalloff(
+    getTrackDistanceM(point) + 0.16 * sampleGround(point, 0.3, 1.2, 56),
+    0.3,
+  );
+  const density = (0.56 + 0.42 * sampleGround(point, 0.8, 1.1, 54, 4)) * (1 - 0.72 * track);
+  const asphalt = mixColors(shadeAsphalt(point, 0.52), ICE_REFLECTION, 0.13);
   const crystals = sampleGrain(point, 55);
   const sparkle = smoothstep(0.5, 0.7, crystals) * (1 - track);
   return {
-    color: mixColors(shadeAsphalt(point, 0.72), RIME, density * (1 + 0.6 * crystals) + sparkle),
+    color: mixColors(asphalt, RIME, density * (1 + 0.38 * crystals) + sparkle),
     gloss: sparkle,
   };
 }
 
 /** Milky ice with a white rim wherever noise exceeds `threshold`, on asphalt of `brightness`. */
 function shadeIceSheet(point: SurfacePoint, threshold: number, brightness: number): Material {
-  const thickness = sampleGround(point, 1.6, 3.1, 63, 5) - threshold;
-  const cover = smoothstep(0, 0.025, thickness);
-  const asphalt = shadeAsphalt(point, brightness * (1 - 0.35 * smoothstep(-0.14, 0, thickness)));
+  const grain = sampleGrain(point, 58);
+  const thickness = sampleGround(point, 2.1, 2.1, 63, 6) - threshold + 0.04 * grain;
+  const cover = smoothstep(-0.01, 0.05, thickness);
+  const asphalt = shadeAsphalt(point, brightness * (1 - 0.3 * smoothstep(-0.2, 0, thickness)));
   if (cover === 0) return { color: asphalt, gloss: 0 };
-  const opacity = 0.62 + 0.35 * sampleGround(point, 0.6, 2.2, 57, 5);
+  const opacity =
+    0.42 +
+    0.34 * sampleGround(point, 0.7, 0.9, 57, 5) +
+    0.2 * sampleGround(point, 0.12, 7, 52, 3) -
+    0.2 * getFalloff(getTrackDistanceM(point), 0.3);
   const body = mixColors(mixColors(asphalt, CLEAR_ICE, 0.2), MILKY_ICE, opacity);
-  const rim = getFalloff(thickness, 0.06) * (0.7 + 0.5 * sampleGrain(point, 58));
+  const rim = getFalloff(thickness, 0.11) * (0.5 + 0.6 * grain);
   const ice = mixColors(
-    applyReflection(body, point, scaleColor(ICE_REFLECTION, 1.15), 0.75),
+    applyReflection(body, point, scaleColor(ICE_REFLECTION, 1.15), 0.85),
     RIME,
-    rim + 0.85 * sampleCracks(point, 0.6, 59),
+    rim + 0.85 * sampleCracks(point, 0.45, 59),
   );
-  return { color: mixColors(asphalt, ice, cover), gloss: 0.85 * cover };
+  return { color: mixColors(asphalt, ice, cover), gloss: 0.9 * cover };
 }
 
 function shadeBlackIce(point: SurfacePoint): Material {
+  const grain = sampleGrain(point, 62);
+  const polish = smoothstep(-0.5, 0, sampleGround(point, 1.5, 1.1, 60, 5) + 0.15 * grain);
   const glaze = applyReflection(
-    mixColors(shadeAsphalt(point, 0.2), CLEAR_ICE, 0.35),
+    mixColors(shadeAsphalt(point, 0.16), CLEAR_ICE, 0.08),
     point,
-    ICE_REFLECTION,
-    0.56 + 0.2 * sampleGround(point, 1.8, 1.2, 60),
+    GLAZE_REFLECTION,
+    0.52 + 0.26 * polish + 0.14 * sampleGround(point, 0.2, 12, 74) + 0.1 * grain,
   );
-  const edgeM = Math.abs(point.lateralM) + 0.55 * sampleGround(point, 0.5, 1.1, 61, 6);
-  const rime = smoothstep(ROAD_HALF_WIDTH_M - 0.7, ROAD_HALF_WIDTH_M, edgeM);
-  const whiteness =
-    rime * (0.75 + 0.7 * sampleGrain(point, 62)) + 0.42 * sampleCracks(point, 0.9, 63);
-  return { color: mixColors(glaze, RIME, whiteness), gloss: 1 - rime };
+  const edgeM = Math.abs(point.lateralM) + 0.4 * sampleGround(point, 0.5, 0.6, 61, 6);
+  const rime = smoothstep(ROAD_HALF_WIDTH_M - 0.4, ROAD_HALF_WIDTH_M + 0.1, edgeM);
+  const whiteness = rime * (0.75 + 0.7 * grain) + 0.55 * sampleCracks(point, 0.7, 59);
+  return { color: mixColors(glaze, RIME, whiteness), gloss: (1 - rime) * (0.6 + 0.4 * polish) };
 }
 
 function getSlushHeightM(position: RoadPosition): number {
-  const lumps = sampleGround(position, 0.3, 0.7, 64, 5);
+  const lumps = sampleGround(position, 0.36, 0.46, 64, 4);
   const edgeM =
     getTrackDistanceM(position) + 0.2 * lumps + 0.16 * sampleGround(position, 0.3, 6, 65, 2);
   return smoothstep(0.18, 0.56, edgeM) * (0.05 + 0.035 * lumps);
@@ -94,9 +102,14 @@ function shadeSlush(point: SurfacePoint): Material {
   const cover = smoothstep(0, 0.01, heightM + 0.004 * sampleGrain(point, 66));
   const slush = scaleColor(
     mixColors(WET_SLUSH, DRY_SLUSH, heightM / 0.062),
-    1 + 0.5 * getRelief(point, getSlushHeightM),
+    1 + 0.42 * getRelief(point, getSlushHeightM),
   );
-  const water = applyReflection(shadeAsphalt(point, 0.36), point, WATER_REFLECTION, 0.42);
+  const water = applyReflection(
+    shadeAsphalt(point, 0.36),
+    point,
+    WATER_REFLECTION,
+    0.55 + 0.4 * sampleGround(point, 0.5, 0.7, 76),
+  );
   return { color: mixColors(water, slush, cover), gloss: 0.3 * (1 - cover) };
 }
 
@@ -151,8 +164,8 @@ export const SURFACE_SHADERS: Record<RoadSurface, (point: SurfacePoint) => Mater
   slush: shadeSlush,
   snow: shadeSnow,
   glazedSnow: shadeGlazedSnow,
-  localIce: (point) => shadeIceSheet(point, 0.17, 0.88),
-  moderateIce: (point) => shadeIceSheet(point, -0.36, 0.62),
+  localIce: (point) => shadeIceSheet(point, 0.13, 0.88),
+  moderateIce: (point) => shadeIceSheet(point, -0.42, 0.8),
   blackIce: shadeBlackIce,
   unknown: shadeUnknown,
 };

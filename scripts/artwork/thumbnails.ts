@@ -8,7 +8,7 @@ import { getImagePath } from './output.ts';
 
 const CROP: Frame = { left: -105, top: -20, width: 240, height: 160 };
 const PIXELS_PER_UNIT = 1.6;
-const SKY_COLORS = { day: '#A9CDF0', night: '#2A3F7A' };
+const SKY_COLOR = '#C9E2F6';
 
 export const THUMBNAIL_GROUND_COVERS: Record<RoadCondition, GroundCover> = {
   dry: 'green',
@@ -43,16 +43,12 @@ async function cropLayer(key: string, frame: Frame): Promise<OverlayOptions> {
 }
 
 /** Composites a close-up from the scene layers, which must already be on disk. */
-export async function renderThumbnail(
-  condition: RoadCondition,
-  phase: keyof typeof SKY_COLORS,
-): Promise<Sharp> {
+export async function renderThumbnail(condition: RoadCondition): Promise<Sharp> {
   const layers = [
     cropLayer(`landscape/${THUMBNAIL_GROUND_COVERS[condition]}`, SCENE_FRAMES.landscape),
     cropLayer(`road/${condition}`, SCENE_FRAMES.road),
   ];
   if (condition === 'unknown') layers.push(cropLayer('lighting/haze', SCENE_FRAMES.lighting));
-  if (phase === 'night') layers.push(cropLayer('lighting/night', SCENE_FRAMES.lighting));
   if (isGlossySurface(condition))
     layers.push(cropLayer(`specular/${condition}`, SCENE_FRAMES.specular));
   return sharp({
@@ -60,7 +56,7 @@ export async function renderThumbnail(
       width: toPixels(CROP.width),
       height: toPixels(CROP.height),
       channels: 3,
-      background: SKY_COLORS[phase],
+      background: SKY_COLOR,
     },
   }).composite(await Promise.all(layers));
 }

@@ -1,24 +1,20 @@
 import { mean } from 'd3-array';
 
 import type { ForecastRun, ForecastStep } from './forecast';
+import { filterHazardsBetween, getHazards } from './hazards';
 import { getStepCondition, isSlippery, type RoadCondition } from './road-condition';
+import { getStepEndMs, getStepStartMs } from './steps';
 
 export type RoadSurface = RoadCondition | 'glazedSnow';
 export type GroundCover = 'green' | 'dormant' | 'frost' | 'patchySnow' | 'snow';
 
-export const STEP_DURATION_MS = 10_800_000;
 const PATCHY_SNOW_DEPTH_CM = 0.2;
 const FULL_SNOW_DEPTH_CM = 2;
 const GROWING_SEASON_TEMP_C = 5;
 
 function overlapsSnowPeriod(run: ForecastRun, step: ForecastStep): boolean {
-  const startMs = Date.parse(step.time);
-  return run.hazards.some(
-    ({ type, startTime, endTime }) =>
-      type === 'snow' &&
-      Date.parse(startTime) < startMs + STEP_DURATION_MS &&
-      Date.parse(endTime) > startMs,
-  );
+  const hazards = filterHazardsBetween(getHazards(run), getStepStartMs(step), getStepEndMs(step));
+  return hazards.some(({ type }) => type === 'snow');
 }
 
 export function getRoadSurface(run: ForecastRun, step: ForecastStep): RoadSurface {
@@ -26,8 +22,11 @@ export function getRoadSurface(run: ForecastRun, step: ForecastStep): RoadSurfac
   return isGlazedSnow ? 'glazedSnow' : getStepCondition(step);
 }
 
-export function getGroundCover(run: ForecastRun, step: ForecastStep): GroundCover {
-  const surface = getRoadSurface(run, step);
+export function getGroundCover(
+  run: ForecastRun,
+  step: ForecastStep,
+  surface: RoadSurface,
+): GroundCover {
   const snowDepthCm = step.snowDepthCm ?? 0;
   if (surface === 'snow' || surface === 'glazedSnow' || snowDepthCm >= FULL_SNOW_DEPTH_CM) {
     return 'snow';

@@ -26,7 +26,7 @@ const CLEAR_VISIBILITY_M = 8000;
 const DENSE_FOG_VISIBILITY_M = 150;
 const MIN_FOG_DENSITY = 0.75;
 
-export function hasPrecipitation({ precipType }: ForecastStep): boolean {
+function hasPrecipitation({ precipType }: ForecastStep): boolean {
   return precipType !== null && precipType !== 'none';
 }
 

@@ -1,11 +1,5 @@
 import type { ForecastRun, ForecastStep, PrecipType } from './forecast';
-import {
-  getGroundCover,
-  getRoadSurface,
-  STEP_DURATION_MS,
-  type GroundCover,
-  type RoadSurface,
-} from './scene-ground';
+import { getGroundCover, getRoadSurface, type GroundCover, type RoadSurface } from './scene-ground';
 import { getSceneLabel } from './scene-label';
 import {
   getCloudLayer,
@@ -14,6 +8,7 @@ import {
   type CloudLayer,
   type SkyType,
 } from './scene-sky';
+import { getStepStartMs, STEP_DURATION_MS } from './steps';
 import { getLightPhase, getSolarElevationDeg, type LightPhase } from './sun';
 
 export type LightSource = 'highSun' | 'lowSun' | 'afterglow' | 'moon';
@@ -70,7 +65,7 @@ function getCrosswindMs({ windMs, windDirDeg }: ForecastStep): number {
 }
 
 export function getScene(run: ForecastRun, step: ForecastStep): Scene {
-  const elevationDeg = getSolarElevationDeg(Date.parse(step.time) + STEP_DURATION_MS / 2, run);
+  const elevationDeg = getSolarElevationDeg(getStepStartMs(step) + STEP_DURATION_MS / 2, run);
   const phase = getLightPhase(elevationDeg);
   const surface = getRoadSurface(run, step);
   const isUnknown = surface === 'unknown';
@@ -80,7 +75,7 @@ export function getScene(run: ForecastRun, step: ForecastStep): Scene {
   return {
     label: getSceneLabel(step, surface, phase),
     surface,
-    groundCover: getGroundCover(run, step),
+    groundCover: getGroundCover(run, step, surface),
     skyType,
     colorPhase,
     lightSource,

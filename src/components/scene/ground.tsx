@@ -7,7 +7,7 @@ import type { Scene } from '@/domain/scene';
 import { ImageLayer } from './image-layer';
 import type { Size } from './stage';
 
-const DIFFUSE_SPECULAR_OPACITY = 0.5;
+const DIFFUSE_SPECULAR_OPACITY = 0.75;
 
 export function Ground({ scene, size }: { scene: Scene; size: Size }): ReactNode {
   const { groundCover, surface, fogDensity, lighting, lightSource } = scene;

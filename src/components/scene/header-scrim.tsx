@@ -5,9 +5,9 @@ import type { SkyPalette } from '@/constants/scene-colors';
 
 import { CrossFade } from './cross-fade';
 
-const FADE_HEIGHT = 84;
+const FADE_HEIGHT = 100;
 /** Hex alpha values of an ease-in-out curve; a linear fade shows an edge at both ends. */
-const FADE_ALPHAS = ['FF', 'EE', 'C2', '8A', '54', '28', '0C', '00'];
+const FADE_ALPHAS = ['FF', 'E0', 'A8', '70', '42', '20', '0A', '00'];
 
 function getScrimGradient(color: string, headerHeight: number): string {
   const stops = FADE_ALPHAS.map((alpha, index) => {

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { SKY_PALETTES } from '@/constants/scene-colors';
 import type { ForecastRun, ForecastStep } from '@/domain/forecast';
 import { getStepCondition } from '@/domain/road-condition';
 import { getScene } from '@/domain/scene';
+import { useIsForeground } from '@/hooks/use-is-foreground';
 
 import { Clouds } from './clouds';
 import { Fog } from './fog';
@@ -13,7 +15,6 @@ import { HeaderScrim } from './header-scrim';
 import { Precipitation } from './precipitation';
 import { Sky } from './sky';
 import type { Size } from './stage';
-import { useIsMotionAllowed } from './use-is-motion-allowed';
 
 interface RoadSceneProps {
   run: ForecastRun;
@@ -34,7 +35,9 @@ export function RoadScene({
   headerHeight = DEFAULT_HEADER_HEIGHT,
 }: RoadSceneProps): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
-  const isMoving = useIsMotionAllowed() && isActive;
+  const isForeground = useIsForeground();
+  const isMotionReduced = useReducedMotion();
+  const isMoving = isActive && isForeground && !isMotionReduced;
   const scene = getScene(run, step);
   const { clouds, colorPhase, crosswindMs } = scene;
   const palette = SKY_PALETTES[colorPhase][scene.skyType];
@@ -48,7 +51,7 @@ export function RoadScene({
     <View
       accessible
       accessibilityRole="image"
-      accessibilityLabel={scene.label}
+      aria-label={scene.label}
       testID={`road-scene-${getStepCondition(step)}`}
       onLayout={handleLayout}
       style={[StyleSheet.absoluteFill, styles.root, { backgroundColor: palette.zenith }]}

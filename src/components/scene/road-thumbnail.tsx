@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { THUMBNAIL_NIGHT_GRADIENT } from '@/constants/scene-colors';
 import type { RoadCondition } from '@/domain/road-condition';
 
 import { SceneImage } from './scene-image';
@@ -20,15 +21,14 @@ export function RoadThumbnail({
 }: RoadThumbnailProps): ReactNode {
   return (
     <View aria-hidden style={[styles.root, style]}>
-      <SceneImage
-        imageKey={`thumbnail/${isNight ? 'night' : 'day'}/${condition}`}
-        style={styles.image}
-      />
+      <SceneImage imageKey={`thumbnail/${condition}`} style={styles.layer} />
+      {isNight && <View style={[styles.layer, styles.night]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   root: { overflow: 'hidden' },
-  image: { position: 'absolute', width: '100%', height: '100%' },
+  night: { backgroundImage: THUMBNAIL_NIGHT_GRADIENT },
+  layer: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -13,6 +13,8 @@ interface SceneImageProps {
 export function SceneImage({ imageKey, style }: SceneImageProps): ReactNode {
   return (
     <Image
+      // Without a key, iOS keeps showing the previous bitmap until the new one is decoded.
+      key={imageKey}
       source={SCENE_IMAGES[imageKey]}
       style={style}
       fadeDuration={0}
