@@ -38,6 +38,8 @@ func dumpDatabase(t *testing.T, server apitest.AccountServer) string {
 
 func TestOperationsAuthenticateAsTheContractDeclares(t *testing.T) {
 	t.Parallel()
+	// Validation follows authentication, so with this query no handler runs.
+	const invalidQuery = "?lat=91&lon=10&q=%00"
 	server := apitest.Start(t)
 	contract, err := openapi3.NewLoader().LoadFromData(api.Document)
 	require.NoError(t, err)
@@ -46,7 +48,7 @@ func TestOperationsAuthenticateAsTheContractDeclares(t *testing.T) {
 		for method, operation := range pathItem.Operations() {
 			acceptsToken := operation.Security != nil
 			requiresToken := acceptsToken && len(*operation.Security) == 1
-			request := apitest.Request{Method: method, Path: strings.Replace(path, "{id}", uuid.NewString(), 1) + "?lat=61&lon=10&q=a"}
+			request := apitest.Request{Method: method, Path: strings.Replace(path, "{id}", uuid.NewString(), 1) + invalidQuery}
 			if operation.RequestBody != nil {
 				request.Body = "{}"
 			}

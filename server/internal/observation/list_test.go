@@ -26,11 +26,6 @@ func listIDs(t *testing.T, server apitest.AccountServer, token, path string) []u
 	return ids
 }
 
-func createWithAge(t *testing.T, server apitest.AccountServer, token string, age time.Duration) uuid.UUID {
-	t.Helper()
-	return server.CreateObservation(t, token, apitest.Fields{"observedAt": server.Clock.Now().Add(-age)}).Id
-}
-
 func TestNearbyHidesTheAuthorAndRoundsCoordinates(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartWithMail(t)
@@ -86,10 +81,10 @@ func TestNearbyListsSixHoursNewestFirst(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartWithMail(t)
 	token := server.CreateUser(t)
-	middleID := createWithAge(t, server, token, time.Hour)
-	newestID := createWithAge(t, server, token, -5*time.Minute)
-	oldestID := createWithAge(t, server, token, 6*time.Hour)
-	createWithAge(t, server, token, 6*time.Hour+time.Second)
+	middleID := reportState(t, server, token, "wet", time.Hour)
+	newestID := reportState(t, server, token, "wet", -5*time.Minute)
+	oldestID := reportState(t, server, token, "wet", 6*time.Hour)
+	reportState(t, server, token, "wet", 6*time.Hour+time.Second)
 
 	assert.Equal(t, []uuid.UUID{newestID, middleID, oldestID}, listIDs(t, server, token, nearbyPath))
 }
@@ -98,8 +93,8 @@ func TestSinceOnlyNarrowsTheSixHours(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartWithMail(t)
 	token := server.CreateUser(t)
-	newerID, olderID := createWithAge(t, server, token, time.Hour), createWithAge(t, server, token, 3*time.Hour)
-	createWithAge(t, server, token, 7*time.Hour)
+	newerID, olderID := reportState(t, server, token, "wet", time.Hour), reportState(t, server, token, "wet", 3*time.Hour)
+	reportState(t, server, token, "wet", 7*time.Hour)
 
 	assert.Equal(t, []uuid.UUID{newerID}, listIDs(t, server, "", nearbyPath+"&since=2027-01-12T08:00:00Z"))
 	assert.Equal(t, []uuid.UUID{newerID, olderID}, listIDs(t, server, "", nearbyPath+"&since=2020-01-01T00:00:00Z"))
@@ -108,7 +103,7 @@ func TestSinceOnlyNarrowsTheSixHours(t *testing.T) {
 func TestNearbyListsTheNewest200(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartWithMail(t)
-	oldestID := createWithAge(t, server, server.CreateUser(t), time.Hour)
+	oldestID := reportState(t, server, server.CreateUser(t), "wet", time.Hour)
 	for range 4 {
 		postObservations(t, server, server.CreateUser(t), 50)
 	}
@@ -123,10 +118,10 @@ func TestOwnObservationsArePagedNewestFirst(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartWithMail(t)
 	token := server.CreateUser(t)
-	middleID := createWithAge(t, server, token, time.Hour)
-	oldestID := createWithAge(t, server, token, 20*24*time.Hour)
-	newestID := createWithAge(t, server, token, 0)
-	createWithAge(t, server, server.CreateUser(t), 0)
+	middleID := reportState(t, server, token, "wet", time.Hour)
+	oldestID := reportState(t, server, token, "wet", 20*24*time.Hour)
+	newestID := reportState(t, server, token, "wet", 0)
+	reportState(t, server, server.CreateUser(t), "wet", 0)
 
 	for query, expectedIDs := range map[string][]uuid.UUID{
 		"":                            {newestID, middleID, oldestID},
