@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/not-found-screen';
+export { SummaryScreen as default } from '@/components/summary/summary-screen';

@@ -1,19 +1,18 @@
 import { greatest, max, min } from 'd3-array';
 
-import { getStepAlerts, type AlertThresholds, type AlertType } from './alerts';
+import { ALERT_LABELS, getStepAlerts, type AlertThresholds, type AlertType } from './alerts';
 import type { ForecastStep } from './forecast';
 import { isOutlook } from './outlook';
-import {
-  getSeverity,
-  getStepCondition,
-  isSlippery,
-  ROAD_CONDITION_LABELS,
-} from './road-condition';
+import { getSeverity, getStepCondition, isSlippery, ROAD_CONDITION_LABELS } from './road-condition';
 import { filterPeriodsBetween, type SlipperyPeriod } from './slippery-periods';
-import { getStepEndMs, STEP_DURATION_MS, type ForecastDay } from './steps';
+import { getStepEndMs, hasData, STEP_DURATION_MS, type ForecastDay } from './steps';
 import type { WordingContext } from './wording-context';
 
 interface DayOverview {
+  /** The worst condition, or the first alert of a day that is not slippery. */
+  label: string;
+  /** The first step that `label` describes. */
+  keyStep: ForecastStep;
   alerts: AlertType[];
   roadHighC: number | null;
   roadLowC: number | null;
@@ -34,8 +33,26 @@ export function getWorstStep(steps: readonly ForecastStep[]): ForecastStep {
   return worstStep;
 }
 
+function findKeyEvent(
+  steps: readonly ForecastStep[],
+  thresholds: AlertThresholds,
+): Pick<DayOverview, 'label' | 'keyStep'> {
+  const worstStep = getWorstStep(steps);
+  const condition = getStepCondition(worstStep);
+  const [firstAlert] = steps.flatMap((step) =>
+    getStepAlerts(step, thresholds).map((type) => ({ label: ALERT_LABELS[type], keyStep: step })),
+  );
+  if (firstAlert && !isSlippery(condition)) return firstAlert;
+  const isPartial = condition === 'unknown' && steps.some(hasData);
+  return {
+    label: isPartial ? 'Partly forecast' : ROAD_CONDITION_LABELS[condition],
+    keyStep: worstStep,
+  };
+}
+
 export function getDayOverview({ steps }: ForecastDay, thresholds: AlertThresholds): DayOverview {
   return {
+    ...findKeyEvent(steps, thresholds),
     alerts: [...new Set(steps.flatMap((step) => getStepAlerts(step, thresholds)))],
     roadHighC: max(steps, (step) => step.surfaceTempC) ?? null,
     roadLowC: min(steps, (step) => step.surfaceTempMinC) ?? null,

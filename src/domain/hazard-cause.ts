@@ -28,7 +28,8 @@ export function describeHazardCause(hazard: Pick<Hazard, 'type' | 'condition' | 
 }
 
 function describeSnow(step: ForecastStep, units: UnitSystem): string {
-  if (step.newSnowCm) return `${formatQuantity('snow', step.newSnowCm, units)} of snow falls in 3 h.`;
+  if (step.newSnowCm)
+    return `${formatQuantity('snow', step.newSnowCm, units)} of snow falls in 3 h.`;
   return step.surfaceState === 'slush' ? 'Snow melts on the road.' : 'Snow lies on the road.';
 }
 

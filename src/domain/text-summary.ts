@@ -90,7 +90,9 @@ function describeSpan(
   isHourly: boolean,
 ): string {
   const countUnits = (countedSteps: readonly ForecastStep[]): number =>
-    isHourly ? (countedSteps.length * STEP_DURATION_MS) / HOUR_MS : countDays(context, countedSteps);
+    isHourly
+      ? (countedSteps.length * STEP_DURATION_MS) / HOUR_MS
+      : countDays(context, countedSteps);
   const knownCount = countUnits(steps.filter(hasData));
   const span = `${knownCount} ${isHourly ? 'hour' : 'day'}${knownCount === 1 ? '' : 's'}`;
   return knownCount < countUnits(steps) ? `${span} with a forecast` : span;

@@ -1,1 +1,1 @@
-export { ForecastUnavailable as default } from '@/components/forecast/forecast-unavailable';
+export { HomeScreen as default } from '@/components/home/home-screen';

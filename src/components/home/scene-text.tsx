@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { AppText, type AppTextProps } from '@/components/ui/app-text';
+import { OVERLAY_COLORS } from '@/constants/overlay-colors';
+
+/** Text around the status card stops scaling here, so that the card stays on the first page. */
+export const MAX_CHROME_FONT_SCALE = 1.3;
+
+export function SceneText({ style, ...props }: AppTextProps): ReactNode {
+  return (
+    <AppText
+      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      {...props}
+      style={[{ color: OVERLAY_COLORS.text }, style]}
+    />
+  );
+}
