@@ -153,8 +153,8 @@ function shadeGlazedSnow(point: SurfacePoint): Material {
 
 /** Diagonal hatching without asphalt or markings, as charts mark missing data. */
 function shadeUnknown({ x, y }: SurfacePoint): Material {
-  const stripe = smoothstep(-0.12, 0.12, Math.sin((x + y) * 0.26));
-  return { color: mixColors([122, 122, 120], [172, 171, 166], stripe), gloss: 0 };
+  const line = smoothstep(0.7, 0.95, Math.sin((x + y) * 0.42)) * smoothstep(5, 70, y);
+  return { color: mixColors([186, 190, 198], [140, 144, 154], line), gloss: 0 };
 }
 
 export const SURFACE_SHADERS: Record<RoadSurface, (point: SurfacePoint) => Material> = {

@@ -19,8 +19,7 @@ interface LightingLayer {
   opacity: number;
 }
 
-export interface Scene {
-  label: string;
+export interface SceneLayers {
   surface: RoadSurface;
   groundCover: GroundCover;
   skyType: SkyType;
@@ -36,6 +35,24 @@ export interface Scene {
   /** Wind across the picture, which faces north: positive toward the right. */
   crosswindMs: number;
 }
+
+export interface Scene extends SceneLayers {
+  label: string;
+}
+
+export const NO_FORECAST_SCENE: SceneLayers = {
+  surface: 'unknown',
+  groundCover: 'frost',
+  skyType: 'clear',
+  colorPhase: 'twilight',
+  lightSource: 'afterglow',
+  lighting: { texture: 'twilight', opacity: 1 },
+  clouds: null,
+  fogDensity: 0.4,
+  precipType: 'none',
+  precipIntensity: 0,
+  crosswindMs: 0,
+};
 
 const LOW_SUN_ELEVATION_DEG = 4;
 const HEAVY_PRECIP_MM = 6;

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 
 import { SCENE_FRAMES } from '@/constants/scene-geometry';
 import { isGlossySurface } from '@/constants/scene-surfaces';
-import type { Scene } from '@/domain/scene';
+import type { SceneLayers } from '@/domain/scene';
 
 import { ImageLayer } from './image-layer';
 import type { Size } from './stage';
 
 const DIFFUSE_SPECULAR_OPACITY = 0.75;
 
-export function Ground({ scene, size }: { scene: Scene; size: Size }): ReactNode {
+export function Ground({ scene, size }: { scene: SceneLayers; size: Size }): ReactNode {
   const { groundCover, surface, fogDensity, lighting, lightSource } = scene;
   return (
     <>
