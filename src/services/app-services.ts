@@ -13,6 +13,7 @@ import type { StepSelection } from '@/domain/step-selection';
 import { createApiClient, type ApiClient } from './api/api-client';
 import { restoreStoredRun } from './forecast-queries';
 import { getViewedPlace, type LocationState, type PlaceLoad } from './place-loading';
+import type { PlaceSyncStatus } from './place-sync';
 import type { PlatformAdapters } from './platform-adapters';
 import { loadSessionStore, type SessionStore } from './session';
 import {
@@ -42,6 +43,7 @@ export interface AppServices extends AppEnvironment {
   lastInteractionMs: Store<number>;
   location: Store<LocationState>;
   placeLoad: Store<PlaceLoad>;
+  placeSyncStatus: Store<PlaceSyncStatus>;
   stepSelection: Store<StepSelection>;
 }
 
@@ -101,6 +103,7 @@ export async function loadAppServices(environment: AppEnvironment): Promise<AppS
     lastInteractionMs: createStore(Date.now()),
     location: createStore<LocationState>({ status: 'locating', phonePosition: null }),
     placeLoad: createStore<PlaceLoad>({ isSummaryPending: true, isAwaitingLaunchPosition: true }),
+    placeSyncStatus: createStore<PlaceSyncStatus>('idle'),
     stepSelection: createStore<StepSelection>({
       timeMs: null,
       stepMode: '3h',
