@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, type Href } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { lazy, type PropsWithChildren, type ReactNode } from 'react';
 
 import { EnvironmentContext } from '@/components/app/environment-context';
+import type * as MapboxMapModule from '@/components/map/mapbox-map';
 import { createDefaultSettings, type Settings } from '@/domain/settings';
 import { nativeAdapters } from '@/services/native/native-adapters';
 import type { PlatformAdapters } from '@/services/platform-adapters';
@@ -46,6 +47,10 @@ export async function flushUpdates(): Promise<void> {
 function createTestAdapters(): PlatformAdapters {
   return {
     ...nativeAdapters,
+    // Jest cannot run the native adapter's import(), so the same module is required instead.
+    MapView: lazy(() =>
+      Promise.resolve(jest.requireActual<typeof MapboxMapModule>('@/components/map/mapbox-map')),
+    ),
     secureStore: {
       getItemAsync: (key) => Promise.resolve(secureItems.get(key) ?? null),
       setItemAsync: (key, value) => {

@@ -1,9 +1,12 @@
+import { lazy } from 'react';
+
 import type { PlatformAdapters } from '@/services/platform-adapters';
 
 const SECURE_KEY_PREFIX = 'preview-secure-store.';
 
 /** Browser stand-ins for the native adapters. */
 export const previewAdapters: PlatformAdapters = {
+  MapView: lazy(() => import('./preview-map')),
   secureStore: {
     getItemAsync: (key) => Promise.resolve(localStorage.getItem(SECURE_KEY_PREFIX + key)),
     setItemAsync: (key, value) => {

@@ -1,4 +1,8 @@
+import type { ComponentType } from 'react';
+
 import type { ColorScheme } from '@/constants/theme';
+import type { Place } from '@/domain/place';
+import type { Position } from '@/domain/position';
 
 export interface SecureStore {
   getItemAsync: (key: string) => Promise<string | null>;
@@ -12,8 +16,24 @@ export interface Confirmation {
   confirmLabel: string;
 }
 
+export type MapFailure = 'noToken' | 'loadFailed';
+
+export interface MapViewProps {
+  /** The camera moves here whenever it changes. Null shows the world. */
+  center: Position | null;
+  pin: Position | null;
+  /** Drawn as named dots. */
+  places: readonly Place[];
+  onPress: (position: Position) => void;
+  onLoad: () => void;
+  /** Can follow `onLoad`, for a tile that fails. */
+  onError: (failure: MapFailure) => void;
+}
+
 /** Platform features that the entry point injects. */
 export interface PlatformAdapters {
+  /** Loads lazily, so it must be rendered inside Suspense. */
+  MapView: ComponentType<MapViewProps>;
   secureStore: SecureStore;
   /** Asks before a destructive action and resolves to whether the user confirmed it. */
   confirmAction: (confirmation: Confirmation) => Promise<boolean>;

@@ -1,4 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
+import { lazy } from 'react';
 import { Alert, Appearance, Linking, Share } from 'react-native';
 
 import type { Confirmation, PlatformAdapters } from '../platform-adapters';
@@ -18,6 +19,7 @@ function confirmAction({ title, message, confirmLabel }: Confirmation): Promise<
 }
 
 export const nativeAdapters: PlatformAdapters = {
+  MapView: lazy(() => import('@/components/map/mapbox-map')),
   secureStore: SecureStore,
   confirmAction,
   shareText: async (text) => {

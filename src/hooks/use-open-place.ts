@@ -1,0 +1,23 @@
+import type { PickedPlace } from '@/domain/place';
+import { MAX_SAVED_PLACE_COUNT } from '@/domain/saved-places';
+import { savePlace } from '@/services/place-editing';
+import { loadPlace } from '@/services/place-loading';
+import { showTab } from '@/utils/navigation';
+
+import { useServices, useStore } from './use-services';
+
+/** The returned function saves a place if it is new and shows it on Home. It returns false at the limit. */
+export function useOpenPlace(): (place: PickedPlace) => boolean {
+  const services = useServices();
+  return (place) => {
+    const placeId = place.id ?? savePlace(services, place)?.id;
+    if (placeId === undefined) return false;
+    loadPlace(services, placeId);
+    showTab('/');
+    return true;
+  };
+}
+
+export function useIsAtPlaceLimit(): boolean {
+  return useStore(useServices().savedPlaces).places.length >= MAX_SAVED_PLACE_COUNT;
+}
