@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/not-found-screen';
+export { DiagramScreen as default } from '@/components/diagram/diagram-screen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/not-found-screen';
+export { TextScreen as default } from '@/components/text-forecast/text-screen';

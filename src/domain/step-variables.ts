@@ -1,5 +1,13 @@
 import { getCompassPoint } from '@/utils/compass';
-import { formatQuantity, MISSING_VALUE, type Quantity, type UnitSystem } from '@/utils/units';
+import { formatFixed } from '@/utils/numbers';
+import {
+  convertToDisplay,
+  formatQuantity,
+  getUnit,
+  MISSING_VALUE,
+  type Quantity,
+  type UnitSystem,
+} from '@/utils/units';
 
 import type { CloudType, ForecastStep, IceLevel, PrecipType, TempTrend } from './forecast';
 import { hasData } from './steps';
@@ -41,7 +49,7 @@ const ICE_LEVEL_LABELS: Record<IceLevel, string> = {
   moderate: 'Moderate',
   black: 'Black',
 };
-const TEMP_TREND_LABELS: Record<TempTrend, string> = {
+export const TEMP_TREND_LABELS: Record<TempTrend, string> = {
   cold: 'Colder',
   neutral: 'Steady',
   warm: 'Warmer',
@@ -130,4 +138,29 @@ const AIR_VARIABLES: readonly StepVariable[] = [
 /** Air- keeps only the temperature among the air variables. */
 export function getAirVariables(airMinus: boolean): readonly StepVariable[] {
   return airMinus ? AIR_MINUS_VARIABLES : AIR_VARIABLES;
+}
+
+interface SumTerm {
+  operator: '' | '+' | '=';
+  label: string;
+  value: string;
+}
+
+/**
+ * Returns the terms of "before correction + pavement correction = road", or none without a road
+ * temperature. The first is derived from the other two after rounding, so the shown sum is exact.
+ */
+export function getRoadTemperatureTerms(step: ForecastStep, units: UnitSystem): SumTerm[] {
+  if (step.surfaceTempC === null || step.pavementCorrectionC === null) return [];
+  const { label: unit, decimalCount } = getUnit('temperature', units);
+  const roundForDisplay = (quantity: Quantity, metricValue: number): number =>
+    Number(convertToDisplay(quantity, metricValue, units).toFixed(decimalCount));
+  const formatTerm = (value: number): string => `${formatFixed(value, decimalCount)} ${unit}`;
+  const road = roundForDisplay('temperature', step.surfaceTempC);
+  const correction = roundForDisplay('temperatureDifference', step.pavementCorrectionC);
+  return [
+    { operator: '', label: 'Before correction', value: formatTerm(road - correction) },
+    { operator: '+', label: MEASUREMENTS.pavementCorrectionC.label, value: formatTerm(correction) },
+    { operator: '=', label: MEASUREMENTS.surfaceTempC.label, value: formatTerm(road) },
+  ];
 }

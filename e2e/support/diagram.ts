@@ -1,0 +1,12 @@
+import { expect, type Page } from '@playwright/test';
+
+const STEP_COUNT = 128;
+
+/** Scrolls the open Diagram until step `index` is in the middle, and taps it. */
+export async function selectDiagramStep(page: Page, index: number): Promise<void> {
+  await expect(page.getByTestId('diagram-segment').first()).toBeAttached();
+  await page.getByTestId('diagram-scroller').evaluate((scroller, fraction) => {
+    scroller.scrollLeft = scroller.scrollWidth * fraction - scroller.clientWidth / 2;
+  }, index / STEP_COUNT);
+  await page.getByTestId(`diagram-step-${index}`).tap({ position: { x: 8, y: 80 } });
+}

@@ -1,0 +1,86 @@
+import { router, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ForecastUnavailable } from '@/components/forecast/forecast-unavailable';
+import { FreshnessBanner } from '@/components/forecast/freshness-banner';
+import { SourceCredit } from '@/components/forecast/source-credit';
+import { UntreatedRoadNote } from '@/components/forecast/untreated-road-note';
+import { RunCaption } from '@/components/step-details/run-caption';
+import { Button, IconButton } from '@/components/ui/button';
+import { MessageCard } from '@/components/ui/message-card';
+import { Screen, ScreenFrame } from '@/components/ui/screen';
+import { Separator } from '@/components/ui/separator';
+import { SPACING } from '@/constants/theme';
+import { getVisibleDiagramVariables } from '@/domain/settings';
+import { useForecast } from '@/hooks/use-forecast';
+import { useScreenScrollProps } from '@/hooks/use-screen-layout';
+import { useSettings } from '@/hooks/use-settings';
+
+import { DiagramChart } from './diagram-chart';
+import { EnlargedStepCard } from './enlarged-step-card';
+
+function openVariables(): void {
+  router.push('/diagram-variables');
+}
+
+const HEADER_OPTIONS = {
+  headerRight: () => (
+    <IconButton
+      icon="settings"
+      label="Diagram variables"
+      isOutlined={false}
+      onPress={openVariables}
+    />
+  ),
+};
+
+export function DiagramScreen(): ReactNode {
+  const { run } = useForecast();
+  const { diagramVars, airMinus } = useSettings();
+  const { contentContainerStyle } = useScreenScrollProps('pushed');
+  const variables = getVisibleDiagramVariables(diagramVars, airMinus);
+
+  if (!run) {
+    return (
+      <Screen kind="pushed">
+        <ForecastUnavailable />
+      </Screen>
+    );
+  }
+  return (
+    <ScreenFrame kind="pushed">
+      <Stack.Screen options={HEADER_OPTIONS} />
+      <ScrollView
+        style={styles.fill}
+        contentContainerStyle={[contentContainerStyle, styles.content]}
+      >
+        <FreshnessBanner />
+        <RunCaption run={run} />
+        {variables.length === 0 && (
+          <MessageCard
+            icon="diagram"
+            title="No variables to draw"
+            message={
+              diagramVars.length > 0
+                ? 'Air- hides the variables that are switched on.'
+                : 'Every curve and bar is switched off.'
+            }
+          >
+            <Button variant="primary" label="Choose variables" onPress={openVariables} />
+          </MessageCard>
+        )}
+        <DiagramChart run={run} variables={variables} />
+        <UntreatedRoadNote />
+        <SourceCredit run={run} />
+      </ScrollView>
+      <Separator />
+      <EnlargedStepCard run={run} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: SPACING.sm, paddingBottom: SPACING.sm, paddingTop: 0 },
+});
