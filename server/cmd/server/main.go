@@ -7,6 +7,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -16,7 +17,14 @@ import (
 	"rimeline/server/internal/config"
 )
 
+// defaultGCPercent replaces Go's 100, which doubles the memory. The heap is mostly arrays without pointers,
+// so frequent collections cost little.
+const defaultGCPercent = 30
+
 func main() {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := run(ctx, env.ToMap(os.Environ()), logger)

@@ -50,10 +50,6 @@ func Run(ctx context.Context, options Options) (err error) {
 }
 
 func wireHandlers(options Options, database *postgres.Database) (httpapi.Handlers, []worker, error) {
-	searchHandlers, err := wireSearch()
-	if err != nil {
-		return httpapi.Handlers{}, nil, err
-	}
 	weather := wireWeatherCache(options, database)
 	accounts, err := wireAccounts(options, database, weather)
 	if err != nil {
@@ -62,7 +58,7 @@ func wireHandlers(options Options, database *postgres.Database) (httpapi.Handler
 	return httpapi.Handlers{
 		HealthHandlers:   &httpapi.HealthHandlers{Database: database},
 		ForecastHandlers: wireForecast(options, weather, accounts.observations),
-		SearchHandlers:   searchHandlers,
+		SearchHandlers:   wireSearch(),
 		AccountHandlers:  accounts.handlers,
 	}, accounts.workers, nil
 }

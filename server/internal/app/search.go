@@ -6,7 +6,7 @@ import (
 )
 
 // wireSearch builds the index in the background, so that forecasts are served without that delay.
-func wireSearch() (*httpapi.SearchHandlers, error) {
+func wireSearch() *httpapi.SearchHandlers {
 	go gazetteer.Load() //nolint:errcheck // Load returns the same error to every handler that calls it.
-	return &httpapi.SearchHandlers{LoadIndex: gazetteer.Load}, nil
+	return &httpapi.SearchHandlers{LoadIndex: gazetteer.Load}
 }

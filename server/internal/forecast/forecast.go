@@ -54,6 +54,8 @@ type Weather struct {
 
 	TimeZone  string
 	FetchedAt time.Time
+
+	memo surface.Memo
 }
 
 // ObservationSource lists the observations that may apply to a position. callerID is uuid.Nil if anonymous.
@@ -101,7 +103,7 @@ func (s *Service) GetRun(ctx context.Context, query Query) (*Run, error) {
 		return nil, err
 	}
 
-	options := surface.Options{Now: s.Now(), Position: query.Position, Observations: observations}
+	options := surface.Options{Now: s.Now(), Position: query.Position, Observations: observations, Memo: &weather.memo}
 	if query.Refine && weather.ElevationM != nil {
 		// After a failed lookup the elevation is nil, which the run reports as Refined == false.
 		options.ExactElevationM, _ = s.Weather.GetElevation(ctx, query.Position, query.ClientKey)

@@ -59,23 +59,27 @@ func callProvider[T any](
 	if err != nil {
 		return nil, err
 	}
-	isBilled := false
-	results := gate.flights.DoChan(flightKey, func() (any, error) {
-		value, err := call(context.WithoutCancel(ctx))
-		if err != nil {
-			gate.logger.WarnContext(ctx, "provider call failed", "error", err)
+	results := make(chan singleflight.Result, 1)
+	go func() {
+		isBilled := false // It stays false for a caller that joins another's flight.
+		value, err, _ := gate.flights.Do(flightKey, func() (any, error) {
+			value, err := call(context.WithoutCancel(ctx))
+			if err != nil {
+				gate.logger.WarnContext(ctx, "provider call failed", "error", err)
+			}
+			isBilled = !errors.Is(err, ErrNotBilled)
+			return value, err
+		})
+		if !isBilled {
+			refund()
 		}
-		isBilled = !errors.Is(err, ErrNotBilled)
-		return value, err
-	})
+		results <- singleflight.Result{Val: value, Err: err}
+	}()
 
 	select {
 	case <-ctx.Done():
 		return nil, apperror.NewUnavailable(unavailableMessage, ctx.Err())
 	case result := <-results:
-		if !isBilled {
-			refund()
-		}
 		if result.Err != nil {
 			return nil, apperror.NewUnavailable(unavailableMessage, result.Err)
 		}

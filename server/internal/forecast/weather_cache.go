@@ -12,8 +12,8 @@ import (
 )
 
 const (
-	// maxCachedWeatherCount bounds the decoded responses in memory, at 81 kB each. The others are read from the store.
-	maxCachedWeatherCount   = 1500
+	// maxCachedWeatherCount bounds the decoded responses in memory, at 125 kB each. The others are read from the store.
+	maxCachedWeatherCount   = 1200
 	maxCachedElevationCount = 50_000
 	// maxResponseAge is the forecast horizon: an older response covers no step.
 	maxResponseAge = 16 * 24 * time.Hour

@@ -93,4 +93,6 @@ type Options struct {
 	// Observations may be in any order, but of two with the same ObservedAt the later element is
 	// the newer. Those too distant or too old are ignored.
 	Observations []Observation
+	// Memo, if set, speeds up repeated calls. It never changes the result.
+	Memo *Memo
 }

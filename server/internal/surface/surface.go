@@ -16,10 +16,12 @@ func Compute(weather *Weather, options Options) Forecast {
 
 	startUnix := findLocalMidnight(options.Now, weather.UTCOffsetSeconds)
 	series := newTimeline(weather.Hours, startUnix, lapseC)
-	setPavementCorrections(series.weather, weather.Position)
-	road := simulateRoad(series)
-
-	forecast.Steps = buildSteps(road, startUnix, weather)
+	var road simulation
+	if options.Memo != nil && !forecast.Refined {
+		road, forecast.Steps = options.Memo.simulateUncorrected(series, startUnix, weather)
+	} else {
+		road, forecast.Steps = simulateUncorrected(series, startUnix, weather)
+	}
 
 	if reports := selectReports(options, forecast.ElevationM); len(reports) > 0 {
 		latest := reports[len(reports)-1].ObservedAt.UTC()
@@ -28,4 +30,11 @@ func Compute(weather *Weather, options Options) Forecast {
 	}
 	forecast.Hazards = findHazards(road.slice(road.findStepStart(startUnix), len(road.hours)))
 	return forecast
+}
+
+// simulateUncorrected returns the hours and steps without observations.
+func simulateUncorrected(series timeline, startUnix int64, weather *Weather) (simulation, []Step) {
+	setPavementCorrections(series.weather, weather.Position)
+	road := simulateRoad(series)
+	return road, buildSteps(road, startUnix, weather)
 }
