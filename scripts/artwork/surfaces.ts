@@ -21,8 +21,8 @@ const CLEAR_ICE: Color = [4, 16, 36];
 const MILKY_ICE: Color = [168, 200, 226];
 const RIME: Color = [232, 241, 252];
 const PACKED_SNOW: Color = [98, 108, 128];
-const WET_SLUSH: Color = [96, 82, 66];
-const DRY_SLUSH: Color = [208, 200, 188];
+const WET_SLUSH: Color = [96, 86, 74];
+const DRY_SLUSH: Color = [208, 204, 197];
 
 function shadeWet(point: SurfacePoint): Material {
   const rut = getFalloff(getTrackDistanceM(point), 0.42);
@@ -154,7 +154,7 @@ function shadeGlazedSnow(point: SurfacePoint): Material {
 /** Diagonal hatching without asphalt or markings, as charts mark missing data. */
 function shadeUnknown({ x, y }: SurfacePoint): Material {
   const line = smoothstep(0.7, 0.95, Math.sin((x + y) * 0.42)) * smoothstep(5, 70, y);
-  return { color: mixColors([186, 190, 198], [140, 144, 154], line), gloss: 0 };
+  return { color: mixColors([132, 136, 148], [196, 200, 208], line), gloss: 0 };
 }
 
 export const SURFACE_SHADERS: Record<RoadSurface, (point: SurfacePoint) => Material> = {

@@ -41,4 +41,4 @@ export const LIGHT_SOURCE_STOPS: Record<LightSource, string> = {
 
 /** Darkens a thumbnail everywhere except in the headlights. */
 export const THUMBNAIL_NIGHT_GRADIENT =
-  'radial-gradient(ellipse farthest-side at 50% 80%, #0A184426 30%, #0A184480 72%, #061034CC 100%)';
+  'radial-gradient(ellipse farthest-side at 50% 80%, #0A184420 35%, #0A184468 75%, #061034B8 100%)';

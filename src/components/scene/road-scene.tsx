@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ForecastRun, ForecastStep } from '@/domain/forecast';
@@ -21,10 +21,12 @@ export function RoadScene({ run, step, isActive, headerHeight }: RoadSceneProps)
   const isForeground = useIsForeground();
   const isMotionReduced = useReducedMotion();
   const scene = getScene(run, step);
+  // The layers fade in anyway, so they yield to the step's text and values.
+  const layers = useDeferredValue(scene);
 
   return (
     <SceneView
-      scene={scene}
+      scene={layers}
       isMoving={isActive && isForeground && !isMotionReduced}
       headerHeight={headerHeight}
       accessible
