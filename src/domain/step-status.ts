@@ -13,7 +13,7 @@ import {
   type RoadCondition,
 } from './road-condition';
 import { filterPeriodsBetween, type SlipperyPeriod } from './slippery-periods';
-import { getStepEndMs, getStepStartMs, hasData } from './steps';
+import { getLocalDayNumber, getStepEndMs, getStepStartMs, hasData } from './steps';
 import type { WordingContext } from './wording-context';
 
 interface StatusWording {
@@ -35,6 +35,10 @@ export interface StepStatus extends StatusWording {
 }
 
 const MIN_HEADLINE_SNOW_DEPTH_CM = 1;
+const OPEN_END = 'for as far as the forecast goes';
+
+/** Within this many days to either side of a step, a weekday names one date. */
+const MAX_WEEKDAY_OFFSET = 3;
 
 function getLowerCaseLabel(condition: RoadCondition): string {
   return ROAD_CONDITION_LABELS[condition].toLowerCase();
@@ -43,6 +47,27 @@ function getLowerCaseLabel(condition: RoadCondition): string {
 /** The card stands under the step's date, so a time on that date needs no day. */
 function formatFromStep({ time }: WordingContext, step: ForecastStep, timeMs: number): string {
   return time.formatDateTime(timeMs, getStepStartMs(step));
+}
+
+/** "from 02:00 until 09:00". A span over midnight names both days. */
+function describeSpan(
+  context: WordingContext,
+  step: ForecastStep,
+  { startMs, endMs, isStartKnown, isEndKnown }: Omit<SlipperyPeriod, 'hazards'>,
+): string {
+  const { run, time } = context;
+  const stepDayNumber = getLocalDayNumber(run, getStepStartMs(step));
+  const formatWithDay = (timeMs: number): string => {
+    const isNear = Math.abs(getLocalDayNumber(run, timeMs) - stepDayNumber) <= MAX_WEEKDAY_OFFSET;
+    return `${isNear ? time.formatPattern(timeMs, 'EEE') : time.formatDate(timeMs)} ${time.formatClock(timeMs)}`;
+  };
+  const start = `from ${formatFromStep(context, step, startMs)}`;
+
+  if (!isEndKnown) return isStartKnown ? `${start} ${OPEN_END}` : OPEN_END;
+  if (!isStartKnown) return `until ${formatFromStep(context, step, endMs)}`;
+  return getLocalDayNumber(run, startMs) === getLocalDayNumber(run, endMs)
+    ? `${start} until ${time.formatClock(endMs)}`
+    : `from ${formatWithDay(startMs)} until ${formatWithDay(endMs)}`;
 }
 
 function getSlipperyHeadline(
@@ -76,29 +101,30 @@ function describeSlipperyStep(
   if (!firstPeriod || !lastPeriod) return { headline, explanation: cause };
 
   const verdict = isOutlook(context.run, startMs) ? 'May be slippery' : 'Slippery';
-  const start = firstPeriod.isStartKnown
-    ? ` from ${formatFromStep(context, step, firstPeriod.startMs)}`
-    : '';
-  const endTime = formatFromStep(context, step, lastPeriod.endMs);
-  const end = lastPeriod.isEndKnown ? `until ${endTime}` : 'for as far as the forecast goes';
+  const { endMs: periodEndMs, isEndKnown } = lastPeriod;
+  const span = describeSpan(context, step, { ...firstPeriod, endMs: periodEndMs, isEndKnown });
   return {
     headline,
-    duration: lastPeriod.isEndKnown ? `Until ${endTime}` : 'End unknown',
-    explanation: `${cause} ${verdict}${start} ${end}.`,
+    duration: isEndKnown ? `Until ${formatFromStep(context, step, periodEndMs)}` : 'End unknown',
+    explanation: `${cause} ${verdict} ${span}.`,
   };
 }
 
 function describeNextPeriod(
   context: WordingContext,
   step: ForecastStep,
-  { hazards, startMs }: SlipperyPeriod,
+  period: SlipperyPeriod,
 ): string {
-  const [firstHazard] = hazards;
-  const worstCondition = getWorstCondition(hazards.map((hazard) => hazard.condition));
-  const certainty = isOutlook(context.run, startMs) ? ' possible' : '';
-  const worsening =
-    worstCondition === firstHazard.condition ? '' : `, then ${getLowerCaseLabel(worstCondition)}`;
-  return `Next: ${getLowerCaseLabel(firstHazard.condition)}${certainty} from ${formatFromStep(context, step, startMs)}${worsening}.`;
+  const [firstHazard] = period.hazards;
+  const worstCondition = getWorstCondition(period.hazards.map((hazard) => hazard.condition));
+  const certainty = isOutlook(context.run, period.startMs) ? 'possibly ' : '';
+  const lead = `Next: ${certainty}${getLowerCaseLabel(firstHazard.condition)}`;
+  const span = describeSpan(context, step, period);
+  if (worstCondition !== firstHazard.condition)
+    return `${lead}, then ${getLowerCaseLabel(worstCondition)}, ${span}.`;
+  return firstHazard.cause === 'snowfall'
+    ? `${lead} ${span}.`
+    : `${lead} ${span}, as ${describeHazardCause(firstHazard).toLowerCase()}`;
 }
 
 function describeSafeStep(
@@ -113,10 +139,12 @@ function describeSafeStep(
   const period = periods.find(({ endMs }) => endMs > getStepStartMs(step));
 
   if (period && (!missingStep || period.startMs <= getStepStartMs(missingStep))) {
+    // Beside an alert, the end of the safe time would read as the end of that alert.
+    const hasAlert = getStepAlerts(step, context.thresholds).length > 0;
     return {
       headline,
-      duration: `Until ${formatFromStep(context, step, period.startMs)}`,
-      explanation: `${describeNextPeriod(context, step, period)} ${describeHazardCause(period.hazards[0])}`,
+      duration: hasAlert ? undefined : `Until ${formatFromStep(context, step, period.startMs)}`,
+      explanation: describeNextPeriod(context, step, period),
     };
   }
   if (!missingStep) {
@@ -128,7 +156,7 @@ function describeSafeStep(
     headline,
     explanation: period
       ? `The forecast has a gap from ${gapTime}. ${describeNextPeriod(context, step, period)}`
-      : `No ice, frost or snow for as far as the forecast goes, which is ${gapTime}.`,
+      : `No ice, frost or snow ${OPEN_END}, which is ${gapTime}.`,
   };
 }
 
@@ -148,18 +176,21 @@ function describeStep(
     : describeSafeStep(context, periods, step);
 }
 
+function getRoadVerdict(step: ForecastStep, isUncertain: boolean): string | null {
+  if (!isSlippery(getStepCondition(step))) return null;
+  const [firstAlert, secondAlert] = step.alerts;
+  if (!firstAlert) return isUncertain ? 'May be slippery' : 'Slippery';
+  if (secondAlert) return isUncertain ? 'Ice and frost possible' : 'Ice and frost';
+  return `${ALERT_LABELS[firstAlert]} ${isUncertain ? 'possible' : 'warning'}`;
+}
+
 function getTitle(step: ForecastStep, alerts: readonly AlertType[], isUncertain: boolean): string {
-  if (alerts.length === 0) {
-    if (!hasData(step)) return 'Road state unknown';
-    if (!isSlippery(getStepCondition(step))) return 'No ice or snow';
-    return isUncertain ? 'May be slippery' : 'Slippery';
-  }
-  const labels = alerts.map((type) => ALERT_LABELS[type]);
-  // getStepAlerts lists the server's ice and frost alerts first.
-  const icingLabels = labels.splice(0, step.alerts.length);
-  if (icingLabels.length > 0)
-    labels.unshift(`${icingLabels.join(' and ')} ${isUncertain ? 'possible' : 'warning'}`);
-  return labels.join(' · ');
+  if (!hasData(step)) return 'Road state unknown';
+  const editableAlertLabels = alerts
+    .filter((type) => type !== 'ice' && type !== 'frost')
+    .map((type) => ALERT_LABELS[type]);
+  const labels = [getRoadVerdict(step, isUncertain), ...editableAlertLabels].filter(Boolean);
+  return labels.length > 0 ? labels.join(' · ') : 'No ice or snow';
 }
 
 function getNote({ nowMs }: WordingContext, step: ForecastStep, isUncertain: boolean): string {

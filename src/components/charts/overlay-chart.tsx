@@ -11,7 +11,7 @@ import { OVERLAY_COLORS } from '@/constants/overlay-colors';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { ForecastRun } from '@/domain/forecast';
 import type { StepRange } from '@/domain/overlay-range';
-import { getStep } from '@/domain/steps';
+import { getStep, STEPS_PER_DAY } from '@/domain/steps';
 import { useSelectedStep, useStepActions } from '@/hooks/use-step-selection';
 import { useWordingContext } from '@/hooks/use-wording-context';
 
@@ -51,9 +51,14 @@ function SelectionFrame({
   const x = axisWidth + (offset + 0.5) * geometry.stepWidth;
   const y = geometry.roadYs[offset] ?? null;
   const width = Math.max(geometry.stepWidth, MIN_MARKER_WIDTH);
+  // The marker includes a step's own hour label, but does not cut through a day's label.
+  const hasHourLabels = geometry.roadYs.length <= STEPS_PER_DAY;
+  const height = hasHourLabels ? '100%' : OVERLAY_ROWS.bottom + SPACING.xxs;
   return (
     <View testID="overlay-chart" {...accessibilityProps} style={styles.frame}>
-      <View style={[styles.marker, { width, transform: [{ translateX: x - width / 2 }] }]} />
+      <View
+        style={[styles.marker, { width, height, transform: [{ translateX: x - width / 2 }] }]}
+      />
       {children}
       {y !== null && (
         <View style={[styles.dot, { transform: [{ translateX: x }, { translateY: y }] }]} />
@@ -123,9 +128,7 @@ const styles = StyleSheet.create({
     borderColor: OVERLAY_COLORS.selectionOutline,
     borderRadius: RADIUS.chip,
     borderWidth: 1,
-    bottom: 0,
     position: 'absolute',
-    top: 0,
   },
   dot: {
     backgroundColor: OVERLAY_COLORS.text,

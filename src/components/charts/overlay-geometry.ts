@@ -24,9 +24,9 @@ export const OVERLAY_BAR_FIELDS = ['newSnowCm', 'surfaceWaterMm'] as const;
 export const OVERLAY_ROWS = {
   triangle: 9,
   plotTop: 19,
-  plotBottom: 65,
-  strip: 69,
-  bottom: 75,
+  plotBottom: 71,
+  strip: 75,
+  bottom: 81,
 } as const;
 
 export interface OverlayGeometry {

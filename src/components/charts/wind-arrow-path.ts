@@ -1,12 +1,14 @@
 import type { ForecastStep } from '@/domain/forecast';
 
 const MAX_WIND_MS = 30;
-const HEAD_LENGTH_RATIO = 0.22;
-const HEAD_HALF_WIDTH_RATIO = 0.12;
+const HEAD_SIZE_RATIO = 0.13;
+
+/** The length that the lightest wind needs to show its direction. */
+const BASE_LENGTH_RATIO = 0.28;
 
 /**
- * Returns the path, to be stroked and filled, of an arrow centred on (x, y) that points where the wind
- * blows to. The shaft is proportional to the speed, and the arrow is `maxLength` long from 30 m/s.
+ * Returns the stroke path of an arrow centred on (x, y) that points where the wind blows to. It grows
+ * from its base length in proportion to the speed, and is `maxLength` long from 30 m/s.
  * Returns null for calm or missing wind.
  */
 export function createWindArrowPath(
@@ -14,13 +16,11 @@ export function createWindArrowPath(
   x: number,
   y: number,
   maxLength: number,
+  headSize = maxLength * HEAD_SIZE_RATIO,
 ): string | null {
   if (!windMs || windDirDeg === null) return null;
-  const headLength = maxLength * HEAD_LENGTH_RATIO;
-  const headHalfWidth = maxLength * HEAD_HALF_WIDTH_RATIO;
-  const shaftLength = ((maxLength - headLength) * Math.min(windMs, MAX_WIND_MS)) / MAX_WIND_MS;
-  const tipOffset = (shaftLength + headLength) / 2;
-  const headOffset = tipOffset - headLength;
+  const speedRatio = Math.min(windMs, MAX_WIND_MS) / MAX_WIND_MS;
+  const tipOffset = (maxLength * (BASE_LENGTH_RATIO + (1 - BASE_LENGTH_RATIO) * speedRatio)) / 2;
 
   const directionRad = (windDirDeg * Math.PI) / 180;
   const unitX = -Math.sin(directionRad);
@@ -28,7 +28,12 @@ export function createWindArrowPath(
   const formatPoint = (along: number, across = 0): string =>
     `${(x + along * unitX + across * unitY).toFixed(1)} ${(y + along * unitY - across * unitX).toFixed(1)}`;
 
-  const shaft = `M${formatPoint(-tipOffset)}L${formatPoint(headOffset)}`;
-  const head = `M${formatPoint(tipOffset)}L${formatPoint(headOffset, headHalfWidth)}L${formatPoint(headOffset, -headHalfWidth)}Z`;
-  return `${shaft}${head}`;
+  // The head is open, so that a red arrow does not resemble an alert triangle.
+  return [
+    formatPoint(-tipOffset),
+    formatPoint(tipOffset - headSize, headSize),
+    formatPoint(tipOffset - headSize, -headSize),
+  ]
+    .map((point) => `M${point}L${formatPoint(tipOffset)}`)
+    .join('');
 }

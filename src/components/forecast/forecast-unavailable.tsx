@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { MessageCard } from '@/components/ui/message-card';
-import { Skeleton } from '@/components/ui/skeleton';
-import { Spinner } from '@/components/ui/spinner';
 import { useForecast } from '@/hooks/use-forecast';
 import { useServices, useStore } from '@/hooks/use-services';
 import { describeError } from '@/services/api/api-error';
 import { showTab } from '@/utils/navigation';
+
+import { PendingCard } from './pending-card';
 
 function SearchButton({ isPrimary = false }: { isPrimary?: boolean }): ReactNode {
   return (
@@ -28,10 +27,9 @@ export function ForecastUnavailable(): ReactNode {
 
   if (!place && status === 'locating') {
     return (
-      <Card>
-        <Spinner caption="Finding your position…" />
+      <PendingCard caption="Finding your position…">
         <SearchButton />
-      </Card>
+      </PendingCard>
     );
   }
   if (!place) {
@@ -46,14 +44,7 @@ export function ForecastUnavailable(): ReactNode {
     );
   }
   if (isFetching || !(isExpired || error)) {
-    return (
-      <Card>
-        <Skeleton width="55%" height={36} />
-        <Skeleton height={18} />
-        <Skeleton width="70%" height={18} />
-        <Spinner caption="Loading the forecast…" />
-      </Card>
-    );
+    return <PendingCard caption="Loading the forecast…" />;
   }
   return (
     <MessageCard

@@ -1,15 +1,12 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { OutlookHeader } from '@/components/forecast/outlook-header';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { Separator } from '@/components/ui/separator';
-import { SPACING } from '@/constants/theme';
 import { getRemainingDays } from '@/domain/extremes';
 import type { ForecastRun } from '@/domain/forecast';
 import { isOutlook } from '@/domain/outlook';
-import { useColors } from '@/hooks/use-theme';
 import { useWordingContext } from '@/hooks/use-wording-context';
 import { getUnit } from '@/utils/units';
 
@@ -23,7 +20,6 @@ export function DayList({
   onSelectDay: () => void;
 }): ReactNode {
   const context = useWordingContext(run);
-  const colors = useColors();
   const days = getRemainingDays(run, context.nowMs);
   const firstOutlookDay = days.find((day) => isOutlook(run, day.startMs));
   return (
@@ -35,13 +31,7 @@ export function DayList({
         {days.map((day, index) => (
           <Fragment key={day.dayNumber}>
             {index > 0 && <Separator />}
-            {day === firstOutlookDay && (
-              <View style={[styles.outlookHeader, { backgroundColor: colors.subtleFill }]}>
-                <AppText role="heading" variant="label" color="secondaryText">
-                  Outlook · less certain
-                </AppText>
-              </View>
-            )}
+            {day === firstOutlookDay && <OutlookHeader />}
             <DayRow context={context} day={day} onSelect={onSelectDay} />
           </Fragment>
         ))}
@@ -49,7 +39,3 @@ export function DayList({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  outlookHeader: { paddingHorizontal: SPACING.md, paddingVertical: 6 },
-});

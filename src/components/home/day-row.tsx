@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AlertTriangle } from '@/components/ui/alert-triangle';
 import { AppText } from '@/components/ui/app-text';
 import { ConditionStrip } from '@/components/ui/condition-strip';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { ALERT_LABELS } from '@/domain/alerts';
 import { getDayOverview } from '@/domain/day-status';
 import { getStepCondition } from '@/domain/road-condition';
@@ -23,12 +23,20 @@ interface DayRowProps {
   onSelect: () => void;
 }
 
+/** On a narrower screen the temperatures move down beside the strip. */
+const MIN_SINGLE_LINE_WIDTH = 385;
+const TEMPERATURES_WIDTH = 78;
+const AIR_MINUS_TEXT_SCALE = TYPOGRAPHY.value.fontSize / TYPOGRAPHY.secondary.fontSize;
+
 /** One day's road temperatures and worst condition. Pressing it selects the step that it names. */
 export function DayRow({ context, day, onSelect }: DayRowProps): ReactNode {
   const { nowMs, time, units, thresholds } = context;
   const { selectStep } = useStepActions();
   const { airMinus } = useSettings();
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = fontScale * (airMinus ? AIR_MINUS_TEXT_SCALE : 1);
+  const isNarrow = width < MIN_SINGLE_LINE_WIDTH * textScale;
   const { label, keyStep, alerts, roadHighC, roadLowC } = getDayOverview(day, thresholds);
   const name = time.formatDay(day.startMs, nowMs);
   const [high, low] = [formatDegrees(roadHighC, units), formatDegrees(roadLowC, units)];
@@ -37,6 +45,17 @@ export function DayRow({ context, day, onSelect }: DayRowProps): ReactNode {
     roadHighC !== null && `Road high ${high}, low ${low}`,
     alerts.length > 0 && `Alerts: ${alerts.map((type) => ALERT_LABELS[type]).join(', ')}`,
   ];
+  const temperatures = roadHighC !== null && (
+    <AppText
+      variant={airMinus ? 'value' : 'secondaryStrong'}
+      style={isNarrow && { minWidth: TEMPERATURES_WIDTH * textScale }}
+    >
+      {high}
+      <AppText variant={airMinus ? 'value' : 'secondary'} color="secondaryText">
+        {` / ${low}`}
+      </AppText>
+    </AppText>
+  );
 
   return (
     <Touchable
@@ -47,18 +66,11 @@ export function DayRow({ context, day, onSelect }: DayRowProps): ReactNode {
         onSelect();
       }}
     >
-      <View style={styles.texts}>
+      <View style={styles.line}>
         <AppText variant={airMinus ? 'section' : 'rowTitle'} style={styles.name}>
           {name}
         </AppText>
-        {roadHighC !== null && (
-          <AppText variant={airMinus ? 'value' : 'secondaryStrong'}>
-            {high}
-            <AppText variant={airMinus ? 'value' : 'secondary'} color="secondaryText">
-              {` / ${low}`}
-            </AppText>
-          </AppText>
-        )}
+        {!isNarrow && temperatures}
         <View style={styles.condition}>
           {alerts.length > 0 && <AlertTriangle />}
           <AppText variant={airMinus ? 'bodyStrong' : 'label'} style={styles.label}>
@@ -67,14 +79,19 @@ export function DayRow({ context, day, onSelect }: DayRowProps): ReactNode {
           <Icon name="chevronRight" size={14} color={colors.secondaryText} />
         </View>
       </View>
-      <ConditionStrip conditions={day.steps.map(getStepCondition)} />
+      <View style={styles.line}>
+        {isNarrow && temperatures}
+        <View style={styles.strip}>
+          <ConditionStrip conditions={day.steps.map(getStepCondition)} />
+        </View>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: 6, paddingBottom: SPACING.md, paddingHorizontal: SPACING.md, paddingTop: 10 },
-  texts: { alignItems: 'center', columnGap: SPACING.xs, flexDirection: 'row', flexWrap: 'wrap' },
+  line: { alignItems: 'center', columnGap: SPACING.xs, flexDirection: 'row', flexWrap: 'wrap' },
   name: { minWidth: 96, paddingRight: SPACING.xs },
   condition: {
     alignItems: 'center',
@@ -84,4 +101,5 @@ const styles = StyleSheet.create({
     marginLeft: 'auto',
   },
   label: { flexShrink: 1 },
+  strip: { flexBasis: 100, flexGrow: 1 },
 });

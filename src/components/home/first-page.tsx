@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FreshnessBanner } from '@/components/forecast/freshness-banner';
+import { ObservationNotices } from '@/components/observations/observation-notices';
 import { RoadScene } from '@/components/scene/road-scene';
 import { OVERLAY_FADE_HEIGHT, OVERLAY_SCRIM } from '@/constants/overlay-colors';
 import { SPACING } from '@/constants/theme';
@@ -81,6 +82,7 @@ export function FirstPage({
             <SceneActions />
             <RefinementNotice />
             <FreshnessBanner />
+            <ObservationNotices />
           </ContentColumn>
         </SwipeArea>
         {isOverlayOnScene && (

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useDeferredValue, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -41,6 +42,9 @@ export function ForecastHome({
 
   const viewportHeight = measuredHeight ?? windowHeight - insets.bottom - STEP_BAR_HEIGHT;
   const layout = getHomeLayout({ viewportHeight, topInset: insets.top, fontScale, airMinus });
+
+  // The first page fills the screen exactly, so the indicator is the hint that more follows.
+  useFocusEffect(() => scrollViewRef.current?.flashScrollIndicators());
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);
@@ -90,7 +94,7 @@ export function ForecastHome({
         )}
       </ScrollView>
       {isScrolled ? <CompactHeader placeName={placeName} run={run} /> : <SceneStatusBar />}
-      <StepBar run={run} />
+      <StepBar run={run} hasSeparator={isScrolled} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SourceCredit } from '@/components/forecast/source-credit';
+import { TreatmentSection } from '@/components/forecast/treatment-section';
 import { UntreatedRoadNote } from '@/components/forecast/untreated-road-note';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -43,6 +44,7 @@ export function HomeDetails({ run, hasOverlay, onSelectDay }: HomeDetailsProps):
           <Button key={href} label={label} style={styles.link} onPress={() => router.push(href)} />
         ))}
       </View>
+      <TreatmentSection run={run} />
       <StepValues run={run} />
       <DayList run={run} onSelectDay={onSelectDay} />
       <UntreatedRoadNote />

@@ -13,8 +13,8 @@ const AIR_MINUS_CARD_HEIGHT = 256;
 
 /** The title, the step label and one row of chips. */
 const HEADER_HEIGHT = 120;
-const OVERLAY_HEIGHT = 160;
-const MIN_VISIBLE_ROAD_HEIGHT = 40;
+const OVERLAY_HEIGHT = 164;
+const MIN_VISIBLE_ROAD_HEIGHT = 60;
 const SKY_CROP_RATIO = 0.16;
 
 export function getHomeLayout(screen: {

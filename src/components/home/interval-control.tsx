@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { formatInterval, type IntervalDayCount } from '@/domain/overlay-range';
@@ -14,6 +14,9 @@ interface IntervalControlProps extends PropsWithChildren {
   stepMode: StepMode;
 }
 
+/** Below this width, at font scale 1, the options are abbreviated to stay on one line. */
+const MIN_WIDTH_FOR_LABELS = 390;
+
 /** 24 hours is the span of the 3-hour mode rather than an interval of its own. */
 const OPTIONS: Record<StepMode, readonly IntervalDayCount[]> = {
   '3h': [1, ...OVERLAY_DAY_OPTIONS],
@@ -24,6 +27,8 @@ const OPTIONS: Record<StepMode, readonly IntervalDayCount[]> = {
 export function IntervalControl({ dayCount, stepMode, children }: IntervalControlProps): ReactNode {
   const { setOverlayDays } = useStepActions();
   const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_WIDTH_FOR_LABELS * fontScale;
   const [isOpen, setIsOpen] = useState(false);
 
   if (isOpen) {
@@ -34,7 +39,8 @@ export function IntervalControl({ dayCount, stepMode, children }: IntervalContro
             key={option}
             role="radio"
             aria-checked={option === dayCount}
-            label={formatInterval(option)}
+            label={isNarrow && option > 1 ? `${option} d` : formatInterval(option)}
+            aria-label={formatInterval(option)}
             style={styles.option}
             onPress={() => {
               setOverlayDays(option === 1 ? null : option);

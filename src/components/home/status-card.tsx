@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SourceTag } from '@/components/forecast/source-tag';
+import { ObservationBadge } from '@/components/observations/observation-badge';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { ConditionBand } from '@/components/ui/condition-band';
@@ -93,6 +94,7 @@ export function StatusCard({
         >
           {status.explanation}
         </AppText>
+        <ObservationBadge run={run} step={step} />
         <View style={styles.notes}>
           <AppText variant="caption" color="secondaryText" style={styles.note}>
             {status.note}
@@ -109,6 +111,7 @@ export function StatusCard({
 const styles = StyleSheet.create({
   headline: {
     justifyContent: 'center',
+    marginBottom: SPACING.xxs,
     marginTop: SPACING.xs,
     minHeight: TYPOGRAPHY.headline.lineHeight,
     paddingHorizontal: SPACING.md,

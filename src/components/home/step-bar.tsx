@@ -87,12 +87,24 @@ function MoveButton({ run, name }: { run: ForecastRun; name: keyof typeof MOVES 
   );
 }
 
-export function StepBar({ run }: { run: ForecastRun }): ReactNode {
+export function StepBar({
+  run,
+  hasSeparator,
+}: {
+  run: ForecastRun;
+  hasSeparator: boolean;
+}): ReactNode {
+  const colors = useColors();
   const { selectNow } = useStepActions();
   const announceStep = useAnnounceStep(run);
   const { bottom } = useScreenInsets('tab');
   return (
-    <View style={{ paddingBottom: bottom }}>
+    <View
+      style={[
+        styles.bar,
+        { borderColor: hasSeparator ? colors.separator : colors.page, paddingBottom: bottom },
+      ]}
+    >
       <ContentColumn style={styles.row}>
         <MoveButton run={run} name="Back 24 hours" />
         <MoveButton run={run} name="Back 3 hours" />
@@ -112,7 +124,8 @@ export function StepBar({ run }: { run: ForecastRun }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: 5, height: STEP_BAR_HEIGHT },
+  bar: { borderTopWidth: 1 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: 5, height: STEP_BAR_HEIGHT - 1 },
   button: {
     alignItems: 'center',
     borderRadius: RADIUS.pill,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ForecastUnavailable } from '@/components/forecast/forecast-unavailable';
-import { OVERLAY_COLORS } from '@/constants/overlay-colors';
+import { UnknownRoadScene } from '@/components/scene/road-scene';
 import { SPACING } from '@/constants/theme';
 import { useScreenInsets } from '@/hooks/use-screen-layout';
 
@@ -12,6 +12,7 @@ import { fitHeadingVariant } from './heading-variant';
 import { SceneChip } from './scene-chip';
 import { SceneStatusBar } from './scene-status-bar';
 import { SceneText } from './scene-text';
+import { TITLE_HEIGHT } from './scene-title';
 
 const MAP_CHIP_WIDTH = 84;
 
@@ -22,6 +23,7 @@ export function UnavailableHome({ title }: { title: string }): ReactNode {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <SceneStatusBar />
+      <UnknownRoadScene headerHeight={insets.top + TITLE_HEIGHT} />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
         <ContentColumn style={[styles.column, { paddingBottom: insets.bottom + SPACING.lg }]}>
           <View style={styles.header}>
@@ -44,7 +46,7 @@ export function UnavailableHome({ title }: { title: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { backgroundColor: OVERLAY_COLORS.backdrop, flex: 1 },
+  screen: { flex: 1 },
   grow: { flexGrow: 1 },
   column: { flexGrow: 1, gap: SPACING.lg, justifyContent: 'space-between', paddingTop: SPACING.sm },
   header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },

@@ -126,9 +126,9 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  absentRow: { flexWrap: 'wrap', paddingRight: SPACING.xxl },
+  absentRow: { alignContent: 'center', flexWrap: 'wrap', paddingRight: SPACING.xxl },
   fill: { flex: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
-  labelColumn: { minWidth: '33%', paddingRight: SPACING.xs },
+  labelColumn: { minWidth: '35%', paddingRight: SPACING.xs },
   dayColumn: { flexGrow: 1 },
 });

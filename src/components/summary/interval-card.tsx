@@ -23,24 +23,26 @@ export function IntervalCard({ run }: { run: ForecastRun }): ReactNode {
   const { setOverlayDays } = useStepActions();
   const { hazards, weather } = describeInterval(useWordingContext(run), dayCount);
   return (
-    <Card style={styles.card}>
+    <>
       <SegmentedControl
         label="Interval"
         options={OPTIONS}
         value={dayCount}
         onChange={setOverlayDays}
       />
-      <View testID="text-summary" aria-live="polite" style={styles.texts}>
-        <AppText variant="bodyStrong">{hazards}</AppText>
-        {weather ? <AppText variant="secondary">{weather}</AppText> : null}
-      </View>
-      <View style={styles.notes}>
-        <View style={styles.roadNote}>
-          <UntreatedRoadNote />
+      <Card style={styles.card}>
+        <View testID="text-summary" aria-live="polite" style={styles.texts}>
+          <AppText variant="bodyStrong">{hazards}</AppText>
+          {weather ? <AppText variant="secondary">{weather}</AppText> : null}
         </View>
-        <SourceTag run={run} />
-      </View>
-    </Card>
+        <View style={styles.notes}>
+          <View style={styles.roadNote}>
+            <UntreatedRoadNote />
+          </View>
+          <SourceTag run={run} />
+        </View>
+      </Card>
+    </>
   );
 }
 

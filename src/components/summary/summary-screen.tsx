@@ -16,18 +16,17 @@ import { ExtremesCard } from './extremes-card';
 import { IntervalCard } from './interval-card';
 import { WindCard } from './wind-card';
 
-const TITLE = 'Next 16 days';
-
 function RunSummary({ place, run }: { place: Place; run: ForecastRun }): ReactNode {
   const nowMs = useNow();
   const time = useTimeFormatter(run);
   const days = getRemainingDays(run, nowMs);
+  const title = days.length > 1 ? `Next ${days.length} days` : 'Today';
   const dates = [nowMs, getStepStartMs(getStep(run, run.steps.length - 1))]
     .map((timeMs) => time.formatPattern(timeMs, 'd MMM'))
     .join('–');
   return (
     <>
-      <SheetHeader title={TITLE} subtitle={`${place.name} · ${dates}`} />
+      <SheetHeader title={title} subtitle={`${place.name} · ${dates}`} />
       <FreshnessBanner />
       <IntervalCard run={run} />
       <ExtremesCard run={run} days={days} />
@@ -45,7 +44,7 @@ export function SummaryScreen(): ReactNode {
         <RunSummary place={place} run={run} />
       ) : (
         <>
-          <SheetHeader title={TITLE} subtitle={place?.name} />
+          <SheetHeader title="Summary" subtitle={place?.name} />
           <ForecastUnavailable />
         </>
       )}
