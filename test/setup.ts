@@ -1,5 +1,6 @@
 import { resetFakeApi } from './fake-api';
 import { resetFakeDevice } from './fake-device';
+import { resetFakeWebSocket } from './fake-web-socket';
 import { NOW_MS } from './fixtures';
 import { storedItems } from './memory-storage';
 
@@ -10,4 +11,5 @@ beforeEach(() => {
   storedItems.clear();
   resetFakeApi();
   resetFakeDevice();
+  resetFakeWebSocket();
 });

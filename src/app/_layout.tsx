@@ -5,6 +5,7 @@ import { AppProviders } from '@/components/app/app-providers';
 import { ForecastTasks } from '@/components/app/forecast-tasks';
 import { RootStack } from '@/components/app/root-stack';
 import { SaveFailureBanner } from '@/components/app/save-failure-banner';
+import { ObservationTasks } from '@/components/observations/observation-tasks';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/app/error-screen';
 
@@ -17,6 +18,7 @@ export default function RootLayout(): ReactNode {
     <AppProviders>
       <RootStack />
       <ForecastTasks />
+      <ObservationTasks />
       <SaveFailureBanner />
     </AppProviders>
   );

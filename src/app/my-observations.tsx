@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/not-found-screen';
+export { MyObservationsScreen as default } from '@/components/observations/my-observations-screen';

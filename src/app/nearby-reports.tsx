@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/not-found-screen';
+export { NearbyReportsScreen as default } from '@/components/observations/nearby-reports-screen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/not-found-screen';
+export { SignInScreen as default } from '@/components/account/sign-in-screen';

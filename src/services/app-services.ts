@@ -12,6 +12,8 @@ import type { StepSelection } from '@/domain/step-selection';
 
 import { createApiClient, type ApiClient } from './api/api-client';
 import { restoreStoredRun } from './forecast-queries';
+import { cacheSentEntry, refreshObservedData } from './observation-queries';
+import { createObservationQueue, loadQueueStore, type ObservationQueue } from './observation-queue';
 import { getViewedPlace, type LocationState, type PlaceLoad } from './place-loading';
 import type { PlaceSyncStatus } from './place-sync';
 import type { PlatformAdapters } from './platform-adapters';
@@ -34,6 +36,7 @@ export interface AppServices extends AppEnvironment {
   api: ApiClient;
   queryClient: QueryClient;
   session: SessionStore;
+  observationQueue: ObservationQueue;
   settings: PersistedStore<Settings>;
   savedPlaces: PersistedStore<SavedPlaces>;
   placeSelection: PersistedStore<PlaceSelection>;
@@ -61,8 +64,9 @@ function createQueryClient(): QueryClient {
 export async function loadAppServices(environment: AppEnvironment): Promise<AppServices> {
   const failedSaves = createStore<FailedSaves>(new Map());
   const isOffline = createStore(false);
-  const [session, settings, savedPlaces, placeSelection] = await Promise.all([
+  const [session, queueStore, settings, savedPlaces, placeSelection] = await Promise.all([
     loadSessionStore(environment.adapters.secureStore, failedSaves),
+    loadQueueStore(failedSaves),
     loadPersistedStore({
       key: 'settings',
       version: 1,
@@ -86,15 +90,24 @@ export async function loadAppServices(environment: AppEnvironment): Promise<AppS
     }),
   ]);
 
+  const api = createApiClient({
+    apiUrl: environment.apiUrl,
+    onReachabilityChange: (isReachable) => isOffline.updateState(() => !isReachable),
+    onTokenRejected: session.expireSession,
+  });
   const services: AppServices = {
     ...environment,
-    api: createApiClient({
-      apiUrl: environment.apiUrl,
-      onReachabilityChange: (isReachable) => isOffline.updateState(() => !isReachable),
-      onTokenRejected: session.expireSession,
-    }),
+    api,
     queryClient: createQueryClient(),
     session,
+    observationQueue: createObservationQueue({
+      store: queueStore,
+      api,
+      session,
+      isOffline,
+      onEntrySent: (entry, stored) => cacheSentEntry(services, entry, stored),
+      onBatchSent: () => void refreshObservedData(services),
+    }),
     settings,
     savedPlaces,
     placeSelection,

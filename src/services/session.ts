@@ -10,7 +10,7 @@ export type User = components['schemas']['User'];
 /** An expired session keeps its user, whose unsent changes wait for the next sign-in. */
 export type SessionState =
   | { status: 'signedOut'; user: null; token: null }
-  | { status: 'expired'; user: User; token: null }
+  | { status: 'expired'; user: User; token: null; isNoticeDismissed: boolean }
   | { status: 'signedIn'; user: User; token: string };
 
 export interface SessionStore extends ReadonlyStore<SessionState> {
@@ -19,6 +19,8 @@ export interface SessionStore extends ReadonlyStore<SessionState> {
   /** Has no effect if `token` has already been replaced. */
   expireSession: (token: string) => void;
   endSession: () => Promise<void>;
+  dismissExpiryNotice: () => void;
+  recordPasswordSet: () => void;
 }
 
 const TOKEN_KEY = 'session.token';
@@ -26,11 +28,19 @@ const SIGNED_OUT: SessionState = { status: 'signedOut', user: null, token: null 
 
 const accountSchema = z.object({
   user: z.object({ id: z.string(), email: z.string(), hasPassword: z.boolean() }).nullable(),
+  isNoticeDismissed: z.boolean().optional(),
 });
 
-function createSessionState(user: User | null, token: string | null): SessionState {
+type Account = z.infer<typeof accountSchema>;
+
+function createSessionState(
+  { user, isNoticeDismissed = false }: Account,
+  token: string | null,
+): SessionState {
   if (!user) return SIGNED_OUT;
-  return token === null ? { status: 'expired', user, token } : { status: 'signedIn', user, token };
+  return token === null
+    ? { status: 'expired', user, token, isNoticeDismissed }
+    : { status: 'signedIn', user, token };
 }
 
 export async function loadSessionStore(
@@ -38,7 +48,7 @@ export async function loadSessionStore(
   failedSaves: Store<FailedSaves>,
 ): Promise<SessionStore> {
   const [account, storedToken] = await Promise.all([
-    loadPersistedStore({
+    loadPersistedStore<Account>({
       key: 'account',
       version: 1,
       schema: accountSchema,
@@ -52,26 +62,36 @@ export async function loadSessionStore(
     secureStore.deleteItemAsync(TOKEN_KEY).catch(() => null);
 
   // The iOS keychain outlives an uninstall, so a token without a user is from an earlier install.
-  const storedUser = account.getState().user;
-  if (storedToken !== null && !storedUser) await deleteToken();
+  if (storedToken !== null && !account.getState().user) await deleteToken();
 
-  const store = createStore(createSessionState(storedUser, storedToken));
+  const store = createStore(createSessionState(account.getState(), storedToken));
+
+  function updateAccount(update: (state: Account) => Account): void {
+    void account.updateState(update);
+    store.updateState(({ token }) => createSessionState(account.getState(), token));
+  }
+
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     startSession: async ({ token, user }) => {
       await secureStore.setItemAsync(TOKEN_KEY, token);
-      await account.updateState(() => ({ user }));
-      store.updateState(() => createSessionState(user, token));
+      const isUserSaved = await account.updateState(() => ({ user }));
+      // The next launch would otherwise pair this token with the previous user.
+      if (!isUserSaved) await deleteToken();
+      store.updateState(() => createSessionState({ user }, token));
     },
     expireSession: (token) => {
       if (store.getState().token !== token) return;
-      store.updateState(({ user }) => createSessionState(user, null));
+      store.updateState(({ user }) => createSessionState({ user }, null));
       void deleteToken();
     },
     endSession: async () => {
       store.updateState(() => SIGNED_OUT);
       await Promise.all([account.updateState(() => ({ user: null })), deleteToken()]);
     },
+    dismissExpiryNotice: () => updateAccount(({ user }) => ({ user, isNoticeDismissed: true })),
+    recordPasswordSet: () =>
+      updateAccount(({ user }) => ({ user: user && { ...user, hasPassword: true } })),
   };
 }

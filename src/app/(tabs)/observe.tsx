@@ -1,1 +1,12 @@
-export { NotFoundScreen as default } from '@/components/app/not-found-screen';
+import type { ReactNode } from 'react';
+
+import { LazyTab } from '@/components/app/lazy-tab';
+import { ObserveScreen } from '@/components/observations/observe-screen';
+
+export default function ObserveRoute(): ReactNode {
+  return (
+    <LazyTab>
+      <ObserveScreen />
+    </LazyTab>
+  );
+}

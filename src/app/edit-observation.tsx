@@ -1,0 +1,1 @@
+export { EditObservationScreen as default } from '@/components/observations/edit-observation-screen';
