@@ -6,6 +6,7 @@ import { ForecastTasks } from '@/components/app/forecast-tasks';
 import { RootStack } from '@/components/app/root-stack';
 import { SaveFailureBanner } from '@/components/app/save-failure-banner';
 import { ObservationTasks } from '@/components/observations/observation-tasks';
+import { PlaceSync } from '@/components/places/place-sync';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/app/error-screen';
 
@@ -19,6 +20,7 @@ export default function RootLayout(): ReactNode {
       <RootStack />
       <ForecastTasks />
       <ObservationTasks />
+      <PlaceSync />
       <SaveFailureBanner />
     </AppProviders>
   );

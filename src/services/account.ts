@@ -10,6 +10,7 @@ import {
 import { hasStatus } from './api/api-error';
 import type { AppServices } from './app-services';
 import { getOwnObservationsKey, refreshObservedData } from './observation-queries';
+import { releaseAccountPlaces } from './place-sync';
 import type { SessionState, User } from './session';
 
 export type ActiveSession = Extract<SessionState, { status: 'signedIn' }>;
@@ -26,6 +27,7 @@ function revokeToken({ api, queryClient }: AppServices, token: string): void {
 
 async function removeAccountFromPhone(services: AppServices, user: User): Promise<void> {
   await services.session.endSession();
+  await releaseAccountPlaces(services);
   services.queryClient.removeQueries({ queryKey: getOwnObservationsKey(user.id) });
   void refreshObservedData(services);
 }

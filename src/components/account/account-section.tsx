@@ -13,6 +13,7 @@ import { useSession } from '@/hooks/use-session';
 import { useColors } from '@/hooks/use-theme';
 import { deleteAccount, signOut, type ActiveSession } from '@/services/account';
 import { hasStatus } from '@/services/api/api-error';
+import { countUnsentPlaceChanges } from '@/services/place-sync';
 
 import { openSignIn } from './open-sign-in';
 import { RequestFailureBanner } from './request-failure-banner';
@@ -31,7 +32,7 @@ export function AccountSection(): ReactNode {
   });
 
   async function confirmSignOut(): Promise<void> {
-    const message = describeUnsentChanges(entries, 0);
+    const message = describeUnsentChanges(entries, countUnsentPlaceChanges(services));
     const confirmation = {
       title: 'Sign out with unsent changes?',
       message,

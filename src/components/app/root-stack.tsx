@@ -32,6 +32,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="trip" options={{ title: 'Trip' }} />
       <Stack.Screen name="my-observations" options={{ title: 'My observations' }} />
       <Stack.Screen name="edit-observation" options={{ title: 'Edit observation' }} />
+      <Stack.Screen name="observation-position" options={{ title: 'Position' }} />
       <Stack.Screen name="set-password" options={{ title: 'Password' }} />
       <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
     </Stack>

@@ -44,7 +44,7 @@ function OwnObservationList({ userId }: { userId: string }): ReactNode {
       renderItem={({ item }) => <OwnObservationCard observation={item} />}
       refreshing={pullToRefresh.isPending}
       onRefresh={() => pullToRefresh.mutate()}
-      onEndReached={nextPageError ? null : loadNextPage}
+      onEndReached={nextPageError ? undefined : loadNextPage}
       ListHeaderComponent={
         <>
           {isExpired && <SignedOutBanner />}

@@ -16,6 +16,7 @@ import { useColors, useIsLargeText } from '@/hooks/use-theme';
 
 import { DistanceWarning } from './distance-warning';
 import { FieldError } from './field-error';
+import { openPositionPicker } from './observation-position-screen';
 import { OptionalFields } from './optional-fields';
 import { SurfaceTiles } from './surface-tiles';
 import { TimeRow } from './time-row';
@@ -96,6 +97,7 @@ export function ObservationForm({
             title={position?.name ?? 'Choose a position'}
             subtitle={position ? formatPosition(position) : undefined}
             aria-label={`Position: ${position?.name ?? 'not chosen'}`}
+            onPress={() => openPositionPicker(setPosition)}
           />
           <TimeRow control={control} position={position} />
         </ListGroup>

@@ -1,0 +1,1 @@
+export { ObservationPositionScreen as default } from '@/components/observations/observation-position-screen';
