@@ -1,13 +1,14 @@
 import { useQueries } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { ForecastRun } from '@/domain/forecast';
 import {
   createForecastQuery,
   invalidateForecasts,
   loadForecasts,
+  restoreStoredRun,
   type ForecastTarget,
 } from '@/services/forecast-queries';
 
@@ -26,6 +27,10 @@ export interface AreaForecast {
 interface AreaForecasts {
   /** In the order of `targets`. */
   forecasts: AreaForecast[];
+  /** False until the stored runs have been read for the first time. */
+  isRestored: boolean;
+  /** True while requests are in flight or waiting for their turn. */
+  isFetching: boolean;
   refreshForecasts: () => Promise<void>;
 }
 
@@ -46,10 +51,18 @@ export function useAreaForecasts(targets: readonly ForecastTarget[]): AreaForeca
     error,
   }));
 
+  const [wasRestored, setWasRestored] = useState(false);
+  const [activeLoadCount, setActiveLoadCount] = useState(0);
+  async function loadTargets(signal?: AbortSignal): Promise<void> {
+    await Promise.all(targets.map((target) => restoreStoredRun(services, target, 'area')));
+    setWasRestored(true);
+    setActiveLoadCount((count) => count + 1);
+    await loadForecasts(services, targets, signal);
+    setActiveLoadCount((count) => count - 1);
+  }
+
   const targetsKey = JSON.stringify(queries.map((query) => query.queryKey));
-  const startLoading = useEffectEvent((signal: AbortSignal) =>
-    loadForecasts(services, targets, signal),
-  );
+  const startLoading = useEffectEvent(loadTargets);
   useEffect(() => {
     if (!isFocused) return;
     const controller = new AbortController();
@@ -64,9 +77,14 @@ export function useAreaForecasts(targets: readonly ForecastTarget[]): AreaForeca
   }, [isFocused, targetsKey]);
 
   async function refreshForecasts(): Promise<void> {
-    await Promise.all([invalidateForecasts(services), loadForecasts(services, targets)]);
+    await Promise.all([invalidateForecasts(services), loadTargets()]);
   }
   useAutoUpdate(isFocused ? forecasts.map((forecast) => forecast.run) : [], refreshForecasts);
 
-  return { forecasts, refreshForecasts };
+  return {
+    forecasts,
+    isRestored: wasRestored || forecasts.every((forecast) => !forecast.isLoading),
+    isFetching: activeLoadCount > 0,
+    refreshForecasts,
+  };
 }

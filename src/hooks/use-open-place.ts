@@ -1,5 +1,6 @@
-import type { PickedPlace } from '@/domain/place';
+import { CURRENT_PLACE_ID, type PickedPlace } from '@/domain/place';
 import { MAX_SAVED_PLACE_COUNT } from '@/domain/saved-places';
+import { refreshCurrentPlace } from '@/services/current-place';
 import { savePlace } from '@/services/place-editing';
 import { loadPlace } from '@/services/place-loading';
 import { showTab } from '@/utils/navigation';
@@ -12,6 +13,7 @@ export function useOpenPlace(): (place: PickedPlace) => boolean {
   return (place) => {
     const placeId = place.id ?? savePlace(services, place)?.id;
     if (placeId === undefined) return false;
+    if (placeId === CURRENT_PLACE_ID) refreshCurrentPlace(services);
     loadPlace(services, placeId);
     showTab('/');
     return true;

@@ -1,1 +1,12 @@
-export { NotFoundScreen as default } from '@/components/app/not-found-screen';
+import type { ReactNode } from 'react';
+
+import { LazyTab } from '@/components/app/lazy-tab';
+import { PlacesScreen } from '@/components/places/places-screen';
+
+export default function PlacesRoute(): ReactNode {
+  return (
+    <LazyTab>
+      <PlacesScreen />
+    </LazyTab>
+  );
+}
