@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { DateTimeFieldProps } from '@/components/trip/native-date-time-field';
 import type { ColorScheme } from '@/constants/theme';
 import type { Place } from '@/domain/place';
 import type { Position } from '@/domain/position';
@@ -32,6 +33,7 @@ export interface MapViewProps {
 
 /** Platform features that the entry point injects. */
 export interface PlatformAdapters {
+  DateTimeField: ComponentType<DateTimeFieldProps>;
   /** Loads lazily, so it must be rendered inside Suspense. */
   MapView: ComponentType<MapViewProps>;
   secureStore: SecureStore;

@@ -2,6 +2,8 @@ import * as SecureStore from 'expo-secure-store';
 import { lazy } from 'react';
 import { Alert, Appearance, Linking, Share } from 'react-native';
 
+import { NativeDateTimeField } from '@/components/trip/native-date-time-field';
+
 import type { Confirmation, PlatformAdapters } from '../platform-adapters';
 
 function confirmAction({ title, message, confirmLabel }: Confirmation): Promise<boolean> {
@@ -19,6 +21,7 @@ function confirmAction({ title, message, confirmLabel }: Confirmation): Promise<
 }
 
 export const nativeAdapters: PlatformAdapters = {
+  DateTimeField: NativeDateTimeField,
   MapView: lazy(() => import('@/components/map/mapbox-map')),
   secureStore: SecureStore,
   confirmAction,
