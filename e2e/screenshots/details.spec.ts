@@ -50,6 +50,12 @@ test('diagram', async ({ page }) => {
   await captureScreen(page, 'diagram-all-values');
 });
 
+test('diagram with the step card minimized', async ({ page }) => {
+  await openApp(page, LILLEHAMMER, '/diagram');
+  await page.getByRole('button', { name: 'Minimise this step' }).tap();
+  await captureScreen(page, 'diagram-minimized');
+});
+
 test('diagram variables', async ({ page }) => {
   await openApp(page, LILLEHAMMER, '/diagram');
   await page.getByRole('button', { name: 'Diagram variables' }).tap();
@@ -60,9 +66,9 @@ test('diagram variables', async ({ page }) => {
   await setEveryVariable(page, true);
   await captureScreen(page, 'diagram-variables');
   await page.goBack();
-  await scrollToText(page, 'Gusts, m/s');
+  await scrollToText(page, 'Gusts');
   await captureScreen(page, 'diagram-every-variable');
-  await scrollToText(page, 'Visibility, km');
+  await scrollToText(page, 'Visibility');
   await captureScreen(page, 'diagram-key');
 });
 

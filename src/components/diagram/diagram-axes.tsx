@@ -8,7 +8,7 @@ import { useAppColorScheme, useColors } from '@/hooks/use-theme';
 import { ChartLabel } from './chart-label';
 import type { DiagramLayout } from './diagram-layout';
 import type { Band, MainPanel, Panel } from './diagram-panels';
-import { SeriesLegendItem } from './legend-item';
+import { LegendText, SeriesLegendItem } from './legend-item';
 
 interface LayoutProps {
   layout: DiagramLayout;
@@ -98,13 +98,11 @@ export function DiagramAxes({ layout }: LayoutProps): ReactNode {
       {panels.map(({ titleRow: { top, bottom }, fields, unit }) => (
         <View key={top} style={[styles.title, { top, height: bottom - top }]}>
           {fields.map((field) => (
-            <SeriesLegendItem
-              key={field}
-              field={field}
-              textScale={markScale}
-              unit={field === fields.at(-1) ? unit : undefined}
-            />
+            <SeriesLegendItem key={field} field={field} textScale={markScale} />
           ))}
+          <LegendText textScale={markScale} color="secondaryText">
+            {unit}
+          </LegendText>
         </View>
       ))}
     </View>
@@ -146,7 +144,7 @@ const styles = StyleSheet.create({
   title: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     left: SPACING.md,
     position: 'absolute',
   },

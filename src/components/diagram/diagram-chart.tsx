@@ -16,9 +16,10 @@ import { DiagramScroller } from './diagram-scroller';
 interface DiagramChartProps {
   run: ForecastRun;
   variables: readonly DiagramVariable[];
+  onStepPress: () => void;
 }
 
-export function DiagramChart({ run, variables }: DiagramChartProps): ReactNode {
+export function DiagramChart({ run, variables, onStepPress }: DiagramChartProps): ReactNode {
   const { units, airMinus } = useSettings();
   const { width, height: windowHeight, fontScale } = useWindowDimensions();
   const layout = createDiagramLayout({
@@ -46,6 +47,7 @@ export function DiagramChart({ run, variables }: DiagramChartProps): ReactNode {
           run={run}
           layout={layout}
           viewportWidth={cardWidth - layout.axisWidth}
+          onStepPress={onStepPress}
         />
         {layout.mainPanel && <MainPanelLabels layout={layout} panel={layout.mainPanel} />}
       </View>

@@ -30,7 +30,7 @@ const HOUR_ROW_HEIGHT = 18;
 const TITLE_ROW_HEIGHT = 28;
 const ALERT_ROW_HEIGHT = 18;
 const CONDITION_ROW_HEIGHT = 14;
-const WIND_ARROW_ROW_HEIGHT = 28;
+const WIND_ARROW_ROW_HEIGHT = 30;
 
 /** The diagram's geometry. It is the same for every segment, so the axes stay fixed. */
 export interface DiagramLayout {
@@ -85,7 +85,7 @@ function clampValue(value: number, min: number, max: number): number {
 }
 
 function getMainPanelHeight(windowHeight: number): number {
-  return clampValue(windowHeight * 0.27, 170, 320);
+  return clampValue(windowHeight * 0.24, 170, 320);
 }
 
 export function createDiagramLayout(options: LayoutOptions): DiagramLayout {

@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ForecastUnavailable } from '@/components/forecast/forecast-unavailable';
 import { FreshnessBanner } from '@/components/forecast/freshness-banner';
@@ -19,6 +19,10 @@ import { useSettings } from '@/hooks/use-settings';
 
 import { DiagramChart } from './diagram-chart';
 import { EnlargedStepCard } from './enlarged-step-card';
+import type { StepCardMode } from './step-card-controls';
+
+/** In a shorter window, at font scale 1, the step card stays minimized until the first tap. */
+const MIN_OPEN_CARD_WINDOW_HEIGHT = 720;
 
 function openVariables(): void {
   router.push('/diagram-variables');
@@ -39,7 +43,15 @@ export function DiagramScreen(): ReactNode {
   const { run } = useForecast();
   const { diagramVars, airMinus } = useSettings();
   const { contentContainerStyle } = useScreenScrollProps('pushed');
+  const { height, fontScale } = useWindowDimensions();
+  const [cardMode, setCardMode] = useState<StepCardMode>(
+    height / fontScale < MIN_OPEN_CARD_WINDOW_HEIGHT ? 'minimized' : 'keyValues',
+  );
   const variables = getVisibleDiagramVariables(diagramVars, airMinus);
+
+  function enlargeCard(): void {
+    setCardMode((mode) => (mode === 'minimized' ? 'keyValues' : mode));
+  }
 
   if (!run) {
     return (
@@ -70,12 +82,12 @@ export function DiagramScreen(): ReactNode {
             <Button variant="primary" label="Choose variables" onPress={openVariables} />
           </MessageCard>
         )}
-        <DiagramChart run={run} variables={variables} />
+        <DiagramChart run={run} variables={variables} onStepPress={enlargeCard} />
         <UntreatedRoadNote />
         <SourceCredit run={run} />
       </ScrollView>
       <Separator />
-      <EnlargedStepCard run={run} />
+      <EnlargedStepCard run={run} mode={cardMode} onModeChange={setCardMode} />
     </ScreenFrame>
   );
 }

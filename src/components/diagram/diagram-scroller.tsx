@@ -13,10 +13,16 @@ interface DiagramScrollerProps {
   run: ForecastRun;
   layout: DiagramLayout;
   viewportWidth: number;
+  onStepPress: () => void;
 }
 
 /** The virtualized segments. They open at the selected step's day and keep a new selection in view. */
-export function DiagramScroller({ run, layout, viewportWidth }: DiagramScrollerProps): ReactNode {
+export function DiagramScroller({
+  run,
+  layout,
+  viewportWidth,
+  onStepPress,
+}: DiagramScrollerProps): ReactNode {
   const { index } = useSelectedStep(run);
   const adjustableProps = useAdjustableChart(run, '16-day diagram');
   const { segmentWidth, axisWidth, height } = layout;
@@ -32,7 +38,7 @@ export function DiagramScroller({ run, layout, viewportWidth }: DiagramScrollerP
     const offset = getScrollXForStep(layout, stepIndex, { scrollX, viewportWidth });
     if (offset !== scrollX) listRef.current?.scrollToOffset({ offset, animated: false });
   });
-  useEffect(() => scrollToStep(index), [index]);
+  useEffect(() => scrollToStep(index), [index, viewportWidth]);
 
   return (
     <View {...adjustableProps} style={{ height, marginLeft: axisWidth }}>
@@ -42,7 +48,9 @@ export function DiagramScroller({ run, layout, viewportWidth }: DiagramScrollerP
         horizontal
         data={range(0, run.steps.length, SEGMENT_STEP_COUNT)}
         keyExtractor={String}
-        renderItem={({ item }) => <DiagramSegment run={run} layout={layout} startIndex={item} />}
+        renderItem={({ item }) => (
+          <DiagramSegment run={run} layout={layout} startIndex={item} onStepPress={onStepPress} />
+        )}
         getItemLayout={(_, itemIndex) => ({
           index: itemIndex,
           length: segmentWidth,

@@ -8,12 +8,7 @@ import { getStep, getStepStartMs, groupStepsByDay, hasData } from '@/domain/step
 import { useAppColorScheme, useColors } from '@/hooks/use-theme';
 
 import { ChartLabel } from './chart-label';
-import {
-  getCenterY,
-  SEGMENT_STEP_COUNT,
-  type DiagramLayout,
-  type SegmentProps,
-} from './diagram-layout';
+import { SEGMENT_STEP_COUNT, type DiagramLayout, type SegmentProps } from './diagram-layout';
 import { findNightRanges, findTrueRanges, type IndexRange } from './index-ranges';
 import { AlertMarks, ConditionMarks, WindMarks } from './segment-marks';
 import { NowMarker, SelectionMarker, StepTargets } from './segment-selection';
@@ -42,7 +37,8 @@ export const DiagramSegment = memo(function DiagramSegment({
   run,
   layout,
   startIndex,
-}: Omit<SegmentProps, 'steps'>): ReactNode {
+  onStepPress,
+}: Omit<SegmentProps, 'steps'> & { onStepPress: () => void }): ReactNode {
   const colors = useColors();
   const { nightFill, gridLine } = CHART_COLORS[useAppColorScheme()];
   const { stepWidth, segmentWidth, height, windArrowRow } = layout;
@@ -79,7 +75,7 @@ export const DiagramSegment = memo(function DiagramSegment({
             <ChartLabel
               key={start}
               layout={layout}
-              y={getCenterY(firstPanel) - layout.lineHeight}
+              y={firstPanel.top + layout.lineHeight}
               numberOfLines={3}
               style={[
                 styles.gapLabel,
@@ -91,7 +87,7 @@ export const DiagramSegment = memo(function DiagramSegment({
           ))}
       <NowMarker {...segment} />
       <SelectionMarker {...segment} />
-      <StepTargets {...segment} />
+      <StepTargets {...segment} onPress={onStepPress} />
     </View>
   );
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText, type AppTextProps } from '@/components/ui/app-text';
 import { CHART_COLORS } from '@/constants/chart-colors';
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import type { DiagramVariable } from '@/domain/settings';
@@ -24,19 +24,27 @@ interface LegendItemProps {
   swatch: PathProps;
 }
 
-export function LegendItem({ label, textScale, swatch }: LegendItemProps): ReactNode {
+export function LegendText({
+  textScale,
+  ...props
+}: AppTextProps & { textScale: number }): ReactNode {
   const { fontSize, lineHeight } = TYPOGRAPHY.caption;
+  return (
+    <AppText
+      {...props}
+      allowFontScaling={false}
+      style={{ fontSize: fontSize * textScale, lineHeight: lineHeight * textScale }}
+    />
+  );
+}
+
+export function LegendItem({ label, textScale, swatch }: LegendItemProps): ReactNode {
   return (
     <View style={styles.item}>
       <Svg width={SWATCH_WIDTH} height={SWATCH_HEIGHT}>
         <Path d={BOX_PATH} {...swatch} />
       </Svg>
-      <AppText
-        allowFontScaling={false}
-        style={{ fontSize: fontSize * textScale, lineHeight: lineHeight * textScale }}
-      >
-        {label}
-      </AppText>
+      <LegendText textScale={textScale}>{label}</LegendText>
     </View>
   );
 }
@@ -44,15 +52,13 @@ export function LegendItem({ label, textScale, swatch }: LegendItemProps): React
 interface SeriesLegendItemProps {
   field: DiagramVariable;
   textScale: number;
-  unit?: string;
 }
 
-export function SeriesLegendItem({ field, textScale, unit }: SeriesLegendItemProps): ReactNode {
+export function SeriesLegendItem({ field, textScale }: SeriesLegendItemProps): ReactNode {
   const seriesStyle = getSeriesStyle(field, CHART_COLORS[useAppColorScheme()]);
-  const { label } = MEASUREMENTS[field];
   return (
     <LegendItem
-      label={unit ? `${label}, ${unit}` : label}
+      label={MEASUREMENTS[field].label}
       textScale={textScale}
       swatch={{ ...seriesStyle, d: field in BAR_WIDTH_RATIOS ? BOX_PATH : LINE_PATH }}
     />

@@ -70,7 +70,11 @@ export function SelectionMarker({ run, layout, startIndex, steps }: SegmentProps
 }
 
 /** The columns are narrower than a touch target; the enlarged card has full-size step buttons. */
-export function StepTargets({ startIndex, steps }: SegmentProps): ReactNode {
+export function StepTargets({
+  startIndex,
+  steps,
+  onPress,
+}: SegmentProps & { onPress: () => void }): ReactNode {
   const { selectStep } = useStepActions();
   const { selectionFill } = CHART_COLORS[useAppColorScheme()];
   return (
@@ -81,7 +85,10 @@ export function StepTargets({ startIndex, steps }: SegmentProps): ReactNode {
           testID={`diagram-step-${startIndex + offset}`}
           tabIndex={-1}
           style={({ pressed }) => [styles.target, pressed && { backgroundColor: selectionFill }]}
-          onPress={() => selectStep(step)}
+          onPress={() => {
+            selectStep(step);
+            onPress();
+          }}
         />
       ))}
     </View>

@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactNode {
       <ListGroup title="Forecast">
         <SwitchRow
           title="Air-"
-          subtitle="Large text. Of the air, only its temperature is shown."
+          subtitle="Large text. Hides the air variables except temperature."
           value={settings.airMinus}
           onChange={(airMinus) => updateSettings({ airMinus })}
         />

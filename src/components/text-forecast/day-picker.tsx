@@ -5,7 +5,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AlertTriangle } from '@/components/ui/alert-triangle';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
-import { CONDITION_COLORS, GUTTER, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import {
+  CONDITION_COLORS,
+  GUTTER,
+  MAX_CONTENT_WIDTH,
+  OUTLINE_WIDTH,
+  RADIUS,
+  SPACING,
+} from '@/constants/theme';
 import { ALERT_LABELS } from '@/domain/alerts';
 import { getDayOverview, getWorstStep } from '@/domain/day-status';
 import type { ForecastRun } from '@/domain/forecast';
@@ -84,7 +91,7 @@ export function DayPicker({ run, days, selectedIndex, onSelect }: DayPickerProps
   const listRef = useRef<FlatList<ForecastDay>>(null);
   const chipWidth = CHIP_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const itemWidth = chipWidth + CHIP_GAP;
-  const visibleCount = Math.floor(width / itemWidth);
+  const visibleCount = Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / itemWidth);
   const firstIndex = Math.max(Math.min(selectedIndex - 2, days.length - visibleCount + 1), 0);
   const [initialIndex] = useState(firstIndex);
   const isMotionReduced = useReducedMotion();

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { FreshnessBanner } from '@/components/forecast/freshness-banner';
 import { SourceCredit } from '@/components/forecast/source-credit';
 import { UntreatedRoadNote } from '@/components/forecast/untreated-road-note';
 import { SPACING } from '@/constants/theme';
@@ -21,7 +22,7 @@ const INITIAL_ROW_COUNT = 3;
 interface StepListProps {
   run: ForecastRun;
   sections: DaySection[];
-  header?: ReactElement;
+  header: ReactNode;
   /** Receives the start of the topmost visible day. */
   onVisibleDayChange: (startMs: number) => void;
 }
@@ -46,7 +47,12 @@ export function StepList({ run, sections, header, onVisibleDayChange }: StepList
       renderItem={({ item }) => <TextStepCard step={item} timeLabel={formatTimeLabel(item)} />}
       renderSectionHeader={({ section }) => <DayHeader run={run} startMs={section.startMs} />}
       stickySectionHeadersEnabled
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <FreshnessBanner />
+          {header}
+        </View>
+      }
       ListFooterComponent={
         <View style={styles.footer}>
           <UntreatedRoadNote />
@@ -67,5 +73,6 @@ export function StepList({ run, sections, header, onVisibleDayChange }: StepList
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
+  header: { paddingTop: SPACING.xs },
   footer: { gap: SPACING.md },
 });

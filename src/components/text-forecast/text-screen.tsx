@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ForecastUnavailable } from '@/components/forecast/forecast-unavailable';
-import { FreshnessBanner } from '@/components/forecast/freshness-banner';
 import { RunCaption } from '@/components/step-details/run-caption';
 import { Button } from '@/components/ui/button';
 import { Screen, ScreenFrame } from '@/components/ui/screen';
@@ -45,7 +44,6 @@ function TextForecast({ run }: { run: ForecastRun }): ReactNode {
   return (
     <ScreenFrame kind="pushed">
       <View style={styles.header}>
-        <FreshnessBanner />
         <RunCaption run={run} />
         <DayPicker
           run={run}

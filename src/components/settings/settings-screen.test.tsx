@@ -1,0 +1,159 @@
+import { setRegion } from '@test/fake-device';
+import {
+  advanceTime,
+  flushUpdates,
+  launchHome,
+  navigateTo,
+  pressButton,
+  seedSettings,
+} from '@test/launch-app';
+import { storedItems } from '@test/memory-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { DEFAULT_THRESHOLDS } from '@/domain/alerts';
+import type { Settings } from '@/domain/settings';
+
+async function openSettings(): Promise<void> {
+  await launchHome();
+  await navigateTo('/settings');
+}
+
+async function pressControl(
+  role: 'radio' | 'checkbox' | 'link',
+  name: string | RegExp,
+): Promise<void> {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+/** Replaces the field's text one character at a time, and waits for a delayed error. */
+async function typeText(label: string, text: string): Promise<void> {
+  for (let length = 0; length <= text.length; length += 1)
+    await fireEvent.changeText(screen.getByLabelText(label), text.slice(0, length));
+  await advanceTime(1000);
+}
+
+function readStoredSettings(): Settings {
+  return (JSON.parse(String(storedItems.get('settings'))) as { data: Settings }).data;
+}
+
+test('settings persist across a restart', async () => {
+  await openSettings();
+  for (const name of ['Imperial', 'Dark', '14 days']) await pressControl('radio', name);
+  await pressControl('checkbox', 'Pressure');
+  await fireEvent(screen.getByRole('switch', { name: 'Auto-update' }), 'valueChange', false);
+  await fireEvent(screen.getByRole('switch', { name: 'Road crew tools' }), 'valueChange', true);
+  await pressButton('Longer lead time');
+  await typeText('Gust threshold', '35');
+  await screen.unmount();
+
+  await openSettings();
+
+  for (const name of ['Imperial', 'Dark', '14 days'])
+    expect(screen.getByRole('radio', { name })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Pressure' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Auto-update' })).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Road crew tools' })).toBeChecked();
+  expect(screen.getByText('2.5 h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Gust threshold')).toHaveDisplayValue('35');
+});
+
+test('a phone in the United States starts with imperial inputs', async () => {
+  setRegion('US', false);
+
+  await openSettings();
+
+  expect(screen.getByLabelText('Gust threshold')).toHaveDisplayValue('44.7');
+});
+
+test('ice and frost alerts are locked on', async () => {
+  await openSettings();
+
+  for (const name of ['Ice', 'Frost']) {
+    expect(screen.getByRole('switch', { name })).toBeChecked();
+    expect(screen.getByRole('switch', { name })).toHaveProp('disabled', true);
+  }
+});
+
+test('a threshold with a decimal comma is saved without a further tap', async () => {
+  await openSettings();
+
+  await typeText('Surface water threshold', '0,5');
+
+  expect(readStoredSettings().thresholds.surfaceWater.value).toBe(0.5);
+  expect(screen.queryByText(/The alert stays/)).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['150', 'Enter a value from 1 to 60 m/s.'],
+  ['15x', 'Enter a number, such as 12 or 2.5.'],
+  ['', 'Enter a value.'],
+])('the gust threshold "%s" shows its error and saves no prefix', async (text, message) => {
+  await openSettings();
+
+  await typeText('Gust threshold', text);
+
+  expect(screen.getByText(`${message} The alert stays at 20 m/s.`)).toBeOnTheScreen();
+  expect(readStoredSettings().thresholds.gust.value).toBe(20);
+});
+
+test('an invalid edit keeps the value of the previous edit', async () => {
+  await openSettings();
+  await typeText('Gust threshold', '15');
+  await fireEvent(screen.getByLabelText('Gust threshold'), 'blur');
+
+  await typeText('Gust threshold', '99');
+
+  expect(readStoredSettings().thresholds.gust.value).toBe(15);
+});
+
+test('switching units and leaving a field changes no stored threshold', async () => {
+  await openSettings();
+
+  await pressControl('radio', 'Imperial');
+  await fireEvent(screen.getByLabelText('Gust threshold'), 'blur');
+  await pressControl('radio', 'Metric');
+
+  expect(readStoredSettings().thresholds).toEqual(DEFAULT_THRESHOLDS);
+  expect(screen.getByLabelText('Gust threshold')).toHaveDisplayValue('20');
+});
+
+test('an alert that is switched off keeps its threshold', async () => {
+  await openSettings();
+
+  await fireEvent(screen.getByRole('switch', { name: 'Strong gusts' }), 'valueChange', false);
+  await flushUpdates();
+
+  expect(readStoredSettings().thresholds.gust).toEqual({ value: 20, enabled: false });
+});
+
+test('the lead time stops at half an hour', async () => {
+  seedSettings({ treatmentLeadHours: 1 });
+  await openSettings();
+
+  await pressButton('Shorter lead time');
+
+  expect(screen.getByText('0.5 h')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Shorter lead time' })).toBeDisabled();
+});
+
+test('the credits link the weather licence and declare the modification', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await openSettings();
+
+  await pressButton(/Credits and licences/);
+  await pressControl('link', /CC BY 4.0 licence/);
+
+  expect(screen.getByText(/The data is modified/)).toBeOnTheScreen();
+  expect(openURL).toHaveBeenCalledWith('https://creativecommons.org/licenses/by/4.0/');
+});
+
+test('the default interval applies to the overlay at once', async () => {
+  await openSettings();
+
+  await pressControl('radio', '7 days');
+  await navigateTo('/');
+
+  expect(screen.getByRole('adjustable', { name: /7 days/ })).toBeOnTheScreen();
+});
