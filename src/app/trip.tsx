@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/not-found-screen';
+export { TripScreen as default } from '@/components/trip/trip-screen';

@@ -1,0 +1,58 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Position } from '../../dev/services/open-meteo/geography.ts';
+import type { Schemas } from './api.ts';
+import { openApp } from './app.ts';
+import { pressButton } from './home.ts';
+
+type Town = Position & { name: string };
+
+// These towns are outside the grid of createPosition, so no test's observation reaches them.
+export const LULEA: Town = { name: 'Luleå', lat: 65.5842, lon: 22.1547 };
+export const KALIX: Town = { name: 'Kalix', lat: 65.853, lon: 23.1565 };
+export const HAPARANDA: Town = { name: 'Haparanda', lat: 65.8355, lon: 24.1368 };
+/** One hour ahead of the others. */
+export const OULU: Town = { name: 'Oulu', lat: 65.0124, lon: 25.4682 };
+
+/** Presses `buttonName` and picks `town` by search. */
+export async function addStop(page: Page, buttonName: string, town: Town): Promise<void> {
+  await pressButton(page, buttonName);
+  await page.getByRole('searchbox', { name: 'Search places' }).fill(town.name);
+  await page
+    .getByRole('button', { name: new RegExp(`^${town.name}`) })
+    .first()
+    .click();
+  await expect(page.getByRole('searchbox')).toBeHidden();
+}
+
+/** Launches the app with location denied, which shows Places, and opens Trip. */
+export async function openTrip(page: Page): Promise<void> {
+  await openApp(page, null);
+  await pressButton(page, 'Plan a trip');
+}
+
+export async function planTrip(page: Page, towns: readonly Town[]): Promise<void> {
+  const buttonNames = ['Choose the start', 'Choose the destination'];
+  await openTrip(page);
+  for (const [index, town] of towns.entries())
+    await addStop(page, buttonNames[index] ?? 'Add a stop at the end', town);
+}
+
+/** Sets the departure to `minuteCount` minutes after the start of a step of the first stop. */
+export async function setDeparture(
+  page: Page,
+  step: Schemas['ForecastStep'],
+  minuteCount = 0,
+): Promise<void> {
+  const wallClockMs = Date.parse(step.time) + (step.utcOffsetSeconds + minuteCount * 60) * 1000;
+  await page
+    .getByLabel('Departure date and time')
+    .fill(new Date(wallClockMs).toISOString().slice(0, 16));
+}
+
+/** Matches the forecast requests for `town`. */
+export function matchForecastUrl(town: Town): (url: URL) => boolean {
+  return (url) =>
+    url.pathname.endsWith('/forecast') &&
+    Math.abs(Number(url.searchParams.get('lon')) - town.lon) < 0.1;
+}

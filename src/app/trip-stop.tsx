@@ -1,0 +1,1 @@
+export { StopPickerScreen as default } from '@/components/trip/stop-picker-screen';

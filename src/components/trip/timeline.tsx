@@ -1,0 +1,51 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { SPACING } from '@/constants/theme';
+import { setLegDuration, type TripLeg } from '@/domain/trip';
+import type { Arrival } from '@/domain/trip-rating';
+import type { TripStore } from '@/services/trip-store';
+import { createTimeFormatter } from '@/utils/time';
+
+import { ArrivalRow } from './arrival-row';
+import { LegRow } from './leg-row';
+import { openStopPicker } from './open-stop-picker';
+
+interface TimelineProps {
+  store: TripStore;
+  arrivals: readonly Arrival[];
+  legs: readonly TripLeg[];
+  canAddStop: boolean;
+}
+
+function isInForeignZone({ stop, timeMs }: Arrival): boolean {
+  return createTimeFormatter(stop.run, true).formatZoneSuffix(timeMs) !== '';
+}
+
+export function Timeline({ store, arrivals, legs, canAddStop }: TimelineProps): ReactNode {
+  const hasForeignZone = arrivals.some(isInForeignZone);
+  return (
+    <Card style={styles.card}>
+      {arrivals.map((arrival, index) => {
+        const leg = legs[index];
+        return (
+          <Fragment key={arrival.stop.id}>
+            <ArrivalRow arrival={arrival} isLast={!leg} showsZone={hasForeignZone} />
+            {leg && (
+              <LegRow
+                leg={leg}
+                onAddStop={canAddStop ? () => openStopPicker(index + 1) : undefined}
+                onChangeDuration={(durationMinutes) =>
+                  store.updateTrip((trip) => setLegDuration(trip, leg, durationMinutes))
+                }
+              />
+            )}
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 0, padding: SPACING.md } });
