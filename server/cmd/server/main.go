@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/crypto/bcrypt"
 
 	"rimeline/server/internal/app"
 	"rimeline/server/internal/config"
@@ -42,9 +43,10 @@ func run(ctx context.Context, environment map[string]string, logger *slog.Logger
 		return err
 	}
 	return app.Run(ctx, app.Options{
-		Config:   cfg,
-		Logger:   logger,
-		Now:      time.Now,
-		OnListen: func(address net.Addr) { logger.Info("server listening", "address", address.String()) },
+		Config:           cfg,
+		Logger:           logger,
+		Now:              time.Now,
+		PasswordHashCost: bcrypt.DefaultCost,
+		OnListen:         func(address net.Addr) { logger.Info("server listening", "address", address.String()) },
 	})
 }

@@ -15,6 +15,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"rimeline/server/internal/app"
 	"rimeline/server/internal/config"
@@ -32,6 +33,8 @@ type Server struct {
 	URL    string
 	Config config.Config
 	Clock  *Clock
+	// PasswordHashCost defaults to the minimum, because the race detector makes bcrypt take seconds.
+	PasswordHashCost int
 
 	tb       testing.TB
 	client   *http.Client
@@ -40,7 +43,7 @@ type Server struct {
 	stop     func()
 }
 
-// Option changes Config or Clock before the server starts.
+// Option changes the exported fields before the server starts.
 type Option func(server *Server)
 
 // GetRedisURL returns TEST_REDIS_URL or its default.
@@ -66,9 +69,10 @@ func Start(tb testing.TB, options ...Option) *Server {
 			ForecastCacheTTL:   30 * time.Minute,
 			RateLimitPerMinute: 1_000_000,
 		},
-		Clock:  NewClock(time.Date(2027, time.January, 12, 10, 20, 0, 0, time.UTC)),
-		tb:     tb,
-		client: &http.Client{Timeout: clientTimeout, Transport: &http.Transport{DisableKeepAlives: true}},
+		Clock:            NewClock(time.Date(2027, time.January, 12, 10, 20, 0, 0, time.UTC)),
+		PasswordHashCost: bcrypt.MinCost,
+		tb:               tb,
+		client:           &http.Client{Timeout: clientTimeout, Transport: &http.Transport{DisableKeepAlives: true}},
 	}
 	for _, applyOption := range options {
 		applyOption(server)
@@ -100,10 +104,11 @@ func (s *Server) run() {
 	runErrors := make(chan error, 1)
 	go func() {
 		runErrors <- app.Run(ctx, app.Options{
-			Config:   s.Config,
-			Logger:   slog.New(slog.NewJSONHandler(&s.logs, nil)),
-			Now:      s.Clock.Now,
-			OnListen: func(address net.Addr) { addresses <- address },
+			Config:           s.Config,
+			Logger:           slog.New(slog.NewJSONHandler(&s.logs, nil)),
+			Now:              s.Clock.Now,
+			PasswordHashCost: s.PasswordHashCost,
+			OnListen:         func(address net.Addr) { addresses <- address },
 		})
 	}()
 	select {

@@ -24,6 +24,8 @@ type Options struct {
 	Config config.Config
 	Logger *slog.Logger
 	Now    func() time.Time
+	// PasswordHashCost is the bcrypt cost of new password hashes.
+	PasswordHashCost int
 	// OnListen receives the bound address once the server accepts connections.
 	OnListen func(address net.Addr)
 }
