@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AccountSection } from '@/components/account/account-section';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow, SwitchRow } from '@/components/ui/list-row';
 import { Screen, TabHeader } from '@/components/ui/screen';
@@ -34,6 +35,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen kind="tab">
       <TabHeader title="Settings" />
+      <AccountSection />
       <Section title="Units" caption={UNIT_CAPTIONS[settings.units]}>
         <SegmentedControl
           label="Units"
