@@ -82,15 +82,16 @@ type CodeSender interface {
 
 // Service implements the account rules.
 type Service struct {
-	store  Store
-	sender CodeSender
-	secret []byte
-	now    func() time.Time
+	store            Store
+	sender           CodeSender
+	secret           []byte
+	passwordHashCost int
+	now              func() time.Time
 }
 
 // NewService returns a Service that signs tokens and keys its hashes with secret.
-func NewService(store Store, sender CodeSender, secret []byte, now func() time.Time) *Service {
-	return &Service{store: store, sender: sender, secret: secret, now: now}
+func NewService(store Store, sender CodeSender, secret []byte, passwordHashCost int, now func() time.Time) *Service {
+	return &Service{store: store, sender: sender, secret: secret, passwordHashCost: passwordHashCost, now: now}
 }
 
 // DeleteAccount deletes the user with all their sessions, observations and places.

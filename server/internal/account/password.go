@@ -14,7 +14,6 @@ import (
 const (
 	// maxPasswordBytes is bcrypt's limit. Its comparison ignores any further bytes.
 	maxPasswordBytes = 72
-	passwordHashCost = bcrypt.DefaultCost
 
 	maxSessionAgeToSetPassword = 15 * time.Minute
 )
@@ -40,7 +39,7 @@ func (s *Service) SignInWithPassword(ctx context.Context, rawEmail, password str
 	if err != nil {
 		return SignIn{}, err
 	}
-	if !matchesPassword(user.PasswordHash, password) {
+	if !s.matchesPassword(user.PasswordHash, password) {
 		return SignIn{}, ErrWrongPassword
 	}
 	if err := s.store.RefundQuota(ctx, useID); err != nil {
@@ -59,20 +58,20 @@ func (s *Service) SetPassword(ctx context.Context, session Session, password str
 	if s.now().Sub(session.CreatedAt) > maxSessionAgeToSetPassword {
 		return apperror.New(apperror.CodeForbidden, "the session is too old to set a password; sign in again")
 	}
-	passwordHash, err := bcrypt.GenerateFromPassword([]byte(password), passwordHashCost)
+	passwordHash, err := bcrypt.GenerateFromPassword([]byte(password), s.passwordHashCost)
 	if err != nil {
 		return fmt.Errorf("hash password: %w", err)
 	}
 	return s.store.SetPasswordHash(ctx, session, string(passwordHash))
 }
 
-func matchesPassword(passwordHash, password string) bool {
+func (s *Service) matchesPassword(passwordHash, password string) bool {
 	if len(password) > maxPasswordBytes {
 		return false
 	}
 	if passwordHash == "" {
 		// Hashing takes as long as comparing, so the response time does not reveal a missing account.
-		_, _ = bcrypt.GenerateFromPassword([]byte(password), passwordHashCost)
+		_, _ = bcrypt.GenerateFromPassword([]byte(password), s.passwordHashCost)
 		return false
 	}
 	return bcrypt.CompareHashAndPassword([]byte(passwordHash), []byte(password)) == nil

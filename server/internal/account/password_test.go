@@ -8,15 +8,13 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"rimeline/server/internal/apitest"
 	"rimeline/server/internal/httpapi/oapi"
 )
 
 const password = "correct horse"
-
-// overlongPassword counts as wrong without being hashed, which keeps the tests of limits fast.
-var overlongPassword = strings.Repeat("x", 73)
 
 func setPassword(tb testing.TB, server apitest.AccountServer, token, password string) apitest.Response {
 	tb.Helper()
@@ -40,7 +38,7 @@ func createUserWithPassword(tb testing.TB, server apitest.AccountServer, passwor
 func sendWrongPasswords(t *testing.T, server apitest.AccountServer, attemptCount int) map[int]int {
 	t.Helper()
 	return apitest.CountStatuses(attemptCount, func(int) apitest.Response {
-		return signInWithPassword(t, server, email, overlongPassword)
+		return signInWithPassword(t, server, email, "wrong password")
 	})
 }
 
@@ -74,7 +72,7 @@ func TestPasswordNeedsEightCharactersAndAtMost72Bytes(t *testing.T) {
 	server := apitest.StartWithMail(t)
 	token := server.CreateUser(t)
 
-	for _, invalid := range []string{"", "1234567", strings.Repeat("ø", 7), strings.Repeat("ø", 37), overlongPassword} {
+	for _, invalid := range []string{"", "1234567", strings.Repeat("ø", 7), strings.Repeat("ø", 37), strings.Repeat("x", 73)} {
 		assert.Contains(t, apitest.DecodeFieldErrors(t, setPassword(t, server, token, invalid)), "password", "%q", invalid)
 	}
 	assert.Equal(t, http.StatusNoContent, setPassword(t, server, token, "12345678").Status)
@@ -165,7 +163,7 @@ func TestSettingAPasswordNeedsASessionFromTheLast15Minutes(t *testing.T) {
 
 // BenchmarkWrongPassword shows whether the response time reveals an account.
 func BenchmarkWrongPassword(b *testing.B) {
-	server := apitest.StartWithMail(b)
+	server := apitest.StartWithMail(b, func(server *apitest.Server) { server.PasswordHashCost = bcrypt.DefaultCost })
 	createUserWithPassword(b, server, password)
 	for name, address := range map[string]string{"existing account": email, "missing account": "ola@example.test"} {
 		b.Run(name, func(b *testing.B) {

@@ -51,7 +51,9 @@ func wireAccounts(options Options, database *postgres.Database, weather weatherS
 	}
 
 	handlers := &httpapi.AccountHandlers{
-		Accounts:     account.NewService(postgres.NewAccountStore(database), sender, []byte(options.Config.JWTSecret), options.Now),
+		Accounts: account.NewService(
+			postgres.NewAccountStore(database), sender, []byte(options.Config.JWTSecret), options.PasswordHashCost, options.Now,
+		),
 		Observations: observation.NewService(postgres.NewObservationStore(database), options.Now),
 		Places:       place.NewService(postgres.NewPlaceStore(database), options.Now),
 		Hub:          hub,
