@@ -64,3 +64,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* The browser's Switch ignores thumbColor while it is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}

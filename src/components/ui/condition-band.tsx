@@ -13,6 +13,7 @@ interface ConditionBandProps {
   title: string;
   detail?: string;
   hasAlert?: boolean;
+  isLarge?: boolean;
 }
 
 /** The colored header of an unpadded Card. */
@@ -21,8 +22,10 @@ export function ConditionBand({
   title,
   detail,
   hasAlert = false,
+  isLarge = false,
 }: ConditionBandProps): ReactNode {
   const colors = useColors();
+  const variant = isLarge ? 'bodyStrong' : 'label';
   return (
     <View
       style={[
@@ -32,12 +35,12 @@ export function ConditionBand({
     >
       <View style={styles.title}>
         {hasAlert && <AlertTriangle size={18} />}
-        <AppText variant="label" color="conditionText" style={styles.text}>
+        <AppText variant={variant} color="conditionText" style={styles.text}>
           {title}
         </AppText>
       </View>
       {detail ? (
-        <AppText variant="label" color="conditionText" style={styles.text}>
+        <AppText variant={variant} color="conditionText" style={styles.text}>
           {detail}
         </AppText>
       ) : null}
