@@ -53,6 +53,7 @@ test('diagram', async ({ page }) => {
 test('diagram with the step card minimized', async ({ page }) => {
   await openApp(page, LILLEHAMMER, '/diagram');
   await page.getByRole('button', { name: 'Minimise this step' }).tap();
+  await expect(page.getByRole('button', { name: 'Enlarge this step' })).toBeVisible();
   await captureScreen(page, 'diagram-minimized');
 });
 

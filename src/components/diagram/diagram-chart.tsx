@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -31,6 +31,8 @@ export function DiagramChart({ run, variables, onStepPress }: DiagramChartProps)
     windowHeight,
   });
   const cardWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * (GUTTER + OUTLINE_WIDTH);
+  // The key is below the fold, so it renders after the first paint.
+  const showsKey = useDeferredValue(true, false);
 
   return (
     <Card isPadded={false}>
@@ -52,7 +54,7 @@ export function DiagramChart({ run, variables, onStepPress }: DiagramChartProps)
         {layout.mainPanel && <MainPanelLabels layout={layout} panel={layout.mainPanel} />}
       </View>
       <Separator />
-      <DiagramKey layout={layout} />
+      {showsKey && <DiagramKey layout={layout} />}
     </Card>
   );
 }

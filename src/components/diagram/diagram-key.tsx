@@ -92,7 +92,7 @@ export function DiagramKey({ layout }: { layout: DiagramLayout }): ReactNode {
                 key={trend}
                 label={TEMP_TREND_LABELS[trend]}
                 textScale={textScale}
-                swatch={{ d: ARROW_PATH, fill: color, stroke: color, strokeWidth: 1.5 }}
+                swatch={{ d: ARROW_PATH, stroke: color, strokeLinecap: 'round', strokeWidth: 1.5 }}
               />
             );
           })}

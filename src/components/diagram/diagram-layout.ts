@@ -116,7 +116,7 @@ export function createDiagramLayout(options: LayoutOptions): DiagramLayout {
     fields.length + barFields.length > 0
       ? createMainPanel(
           { fields, barFields },
-          { steps, units, lineHeight, ...appendRow(getMainPanelHeight(windowHeight) * textScale) },
+          { steps, units, lineHeight, ...appendRow(getMainPanelHeight(windowHeight) * markScale) },
         )
       : null;
   const windArrowRow = isEnabled('windMs') ? appendRow(WIND_ARROW_ROW_HEIGHT * markScale) : null;

@@ -27,6 +27,10 @@ async function tapStep(index: number): Promise<void> {
   await fireEvent.press(screen.getByTestId(`diagram-step-${index}`, HIDDEN));
 }
 
+function getTriangleIds(): unknown[] {
+  return screen.getAllByTestId(/^diagram-alert-/, HIDDEN).map(({ props }): unknown => props.testID);
+}
+
 function getCard(): ReturnType<typeof within> {
   return within(screen.getByTestId('enlarged-step'));
 }
@@ -49,8 +53,6 @@ test('acceptance 10: a gust threshold of 15 adds triangles at 15 to 20 m/s', asy
       steps: { 5: { gustMs: 14.9 }, 6: { gustMs: 15 }, 7: { gustMs: 19 }, 8: { gustMs: 20 } },
     }),
   );
-  const getTriangleIds = (): unknown[] =>
-    screen.getAllByTestId(/^diagram-alert-/, HIDDEN).map(({ props }): unknown => props.testID);
   await openDiagram();
   expect(getTriangleIds()).toEqual(['diagram-alert-8']);
 

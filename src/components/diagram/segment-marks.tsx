@@ -1,6 +1,8 @@
+import { groups } from 'd3-array';
 import type { ReactNode } from 'react';
-import { Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
+import { createBarsPath } from '@/components/charts/chart-paths';
 import { createWindArrowPath } from '@/components/charts/wind-arrow-path';
 import { createTrianglePath } from '@/components/ui/alert-triangle';
 import { CONDITION_COLORS } from '@/constants/theme';
@@ -14,19 +16,30 @@ import { getCenterY, getStepCenterX, type SegmentProps } from './diagram-layout'
 import type { Band } from './diagram-panels';
 
 const CONDITION_HEIGHT = 10;
+const CONDITION_GAP = 2;
+const CONDITION_RADIUS = 3;
 const TRIANGLE_SIZE = 13;
 const MAX_ARROW_LENGTH = 32;
+const ARROW_HEAD_SIZE = 3;
 
+/** One path per condition. A round-joined stroke around a smaller bar gives it its corners. */
 export function ConditionMarks({ layout, steps }: SegmentProps): ReactNode {
-  return steps.map((step, offset) => (
-    <Rect
-      key={step.time}
-      x={offset * layout.stepWidth + 1}
-      y={layout.conditionRow.top}
-      width={layout.stepWidth - 2}
-      height={CONDITION_HEIGHT * layout.markScale}
-      rx={3}
-      fill={CONDITION_COLORS[getStepCondition(step)]}
+  const { conditionRow, stepWidth, markScale } = layout;
+  const y = conditionRow.top + CONDITION_HEIGHT * markScale - CONDITION_RADIUS;
+  const barWidth = stepWidth - CONDITION_GAP - 2 * CONDITION_RADIUS;
+  const marks = steps.map((step, offset) => ({
+    color: CONDITION_COLORS[getStepCondition(step)],
+    x: getStepCenterX(layout, offset),
+    y,
+  }));
+  return groups(marks, (mark) => mark.color).map(([color, points]) => (
+    <Path
+      key={color}
+      d={createBarsPath(points, conditionRow.top + CONDITION_RADIUS, barWidth)}
+      fill={color}
+      stroke={color}
+      strokeWidth={2 * CONDITION_RADIUS}
+      strokeLinejoin="round"
     />
   ));
 }
@@ -54,29 +67,29 @@ export function AlertMarks({ layout, startIndex, steps }: SegmentProps): ReactNo
   );
 }
 
+/** One path per temperature trend. */
 export function WindMarks({ layout, steps, row }: SegmentProps & { row: Band }): ReactNode {
   const trendColors = TEMP_TREND_COLORS[useAppColorScheme()];
-  const maxLength = MAX_ARROW_LENGTH * layout.markScale;
-  return steps.map((step, offset) => {
-    const path = createWindArrowPath(
+  const { markScale } = layout;
+  const arrows = steps.map((step, offset) => ({
+    color: trendColors[step.tempTrend],
+    path: createWindArrowPath(
       step,
       getStepCenterX(layout, offset),
       getCenterY(row),
-      maxLength,
-    );
-    const color = trendColors[step.tempTrend];
-    return (
-      path !== null && (
-        <Path
-          key={step.time}
-          testID="diagram-wind-arrow"
-          d={path}
-          fill={color}
-          stroke={color}
-          strokeWidth={1.25}
-          strokeLinejoin="round"
-        />
-      )
-    );
-  });
+      MAX_ARROW_LENGTH * markScale,
+      ARROW_HEAD_SIZE * markScale,
+    ),
+  }));
+  return groups(arrows, (arrow) => arrow.color).map(([color, trendArrows]) => (
+    <Path
+      key={color}
+      testID="diagram-wind-arrows"
+      d={trendArrows.map((arrow) => arrow.path ?? '').join('')}
+      fill="none"
+      stroke={color}
+      strokeWidth={1.5 * markScale}
+      strokeLinecap="round"
+    />
+  ));
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { CHART_COLORS } from '@/constants/chart-colors';
@@ -77,6 +77,10 @@ export function StepTargets({
 }: SegmentProps & { onPress: () => void }): ReactNode {
   const { selectStep } = useStepActions();
   const { selectionFill } = CHART_COLORS[useAppColorScheme()];
+  // The targets are invisible, so they render after the segment's first paint.
+  const hasPainted = useDeferredValue(true, false);
+  if (!hasPainted) return null;
+
   return (
     <View style={styles.targets}>
       {steps.map((step, offset) => (

@@ -1,3 +1,4 @@
+import { reverse } from 'd3-array';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
@@ -25,9 +26,7 @@ interface Series {
 }
 
 function listPanelSeries({ fields, getY }: Panel): Series[] {
-  return fields
-    .map((field): Series => ({ field, getY, getValue: (step) => step[field] }))
-    .reverse();
+  return reverse(fields).map((field) => ({ field, getY, getValue: (step) => step[field] }));
 }
 
 /** Returns the series in drawing order: bars below curves, and a panel's first field on top. */

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   stepper: { alignItems: 'center', flexDirection: 'row' },
-  value: { minWidth: 64, paddingHorizontal: SPACING.xs, textAlign: 'center' },
+  value: { minWidth: 68, paddingHorizontal: SPACING.sm, textAlign: 'center' },
 });

@@ -139,7 +139,7 @@ test('the lead time stops at half an hour', async () => {
 });
 
 test('the credits link the weather licence and declare the modification', async () => {
-  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await openSettings();
 
   await pressButton(/Credits and licences/);

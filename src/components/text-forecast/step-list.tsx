@@ -16,8 +16,8 @@ import { DayHeader } from './day-header';
 import type { DaySection } from './text-sections';
 import { TextStepCard } from './text-step-card';
 
-/** A day header and two steps fill the screen. */
-const INITIAL_ROW_COUNT = 3;
+/** A day header and one step. The next steps render while the screen slides in. */
+const INITIAL_ROW_COUNT = 2;
 
 interface StepListProps {
   run: ForecastRun;

@@ -55,10 +55,10 @@ test('starts at the current step and lists every variable with its unit', async 
   ]);
 });
 
-test('renders two steps at first', async () => {
+test('renders one step at first', async () => {
   await openText();
 
-  expect(screen.getAllByTestId('text-step')).toHaveLength(2);
+  expect(screen.getAllByTestId('text-step')).toHaveLength(1);
 });
 
 test('starts at the selected step', async () => {
