@@ -1,15 +1,14 @@
-import { lazy } from 'react';
-
 import type { PlatformAdapters } from '@/services/platform-adapters';
 
 import { PreviewDateTimeField } from './preview-date-time-field';
+import { PreviewMap } from './preview-map';
 
 const SECURE_KEY_PREFIX = 'preview-secure-store.';
 
 /** Browser stand-ins for the native adapters. */
 export const previewAdapters: PlatformAdapters = {
   DateTimeField: PreviewDateTimeField,
-  MapView: lazy(() => import('./preview-map')),
+  MapView: PreviewMap,
   secureStore: {
     getItemAsync: (key) => Promise.resolve(localStorage.getItem(SECURE_KEY_PREFIX + key)),
     setItemAsync: (key, value) => {

@@ -1,3 +1,4 @@
+import type { ForecastStep } from './forecast';
 import type { Hazard } from './hazards';
 import { isOutlook } from './outlook';
 import type { PlaceOverview } from './place-overview';
@@ -54,15 +55,23 @@ function describeMissingData(context: WordingContext, missingFromMs: number): st
     : `No forecast from ${formatZonedTime(context, missingFromMs)}`;
 }
 
-function describeClearRoad(context: WordingContext, { steps }: PlaceOverview): string {
-  const [currentCondition = 'unknown', ...laterConditions] = steps.map(getStepCondition);
-  if (isSlippery(currentCondition))
-    return `${ROAD_CONDITION_LABELS[currentCondition]} has only just cleared`;
-  const changeIndex = laterConditions.findIndex((condition) => condition !== currentCondition);
-  const changeStep = changeIndex === -1 ? undefined : steps[changeIndex + 1];
-  if (!changeStep) return `${ROAD_CONDITION_LABELS[currentCondition]} throughout`;
-  const changeTime = formatZonedTime(context, getStepStartMs(changeStep));
-  return `Wet ${currentCondition === 'wet' ? 'until' : 'from'} ${changeTime}`;
+function describeWetness(context: WordingContext, steps: readonly ForecastStep[]): string {
+  const isWet = steps[0]?.surfaceState === 'wet';
+  const changeStep = steps.find((step) => (step.surfaceState === 'wet') !== isWet);
+  if (!changeStep) return isWet ? 'Wet throughout' : 'Dry throughout';
+  return `Wet ${isWet ? 'until' : 'from'} ${formatZonedTime(context, getStepStartMs(changeStep))}`;
+}
+
+function getClearStatus(context: WordingContext, steps: readonly ForecastStep[]): OverviewStatus {
+  // A step takes its worst hour, so the current one stays slippery after its hazard has ended.
+  const pastCondition = steps.map(getStepCondition).find(isSlippery);
+  return pastCondition
+    ? {
+        kind: 'clear',
+        headline: 'No more ice, frost or snow',
+        detail: `${ROAD_CONDITION_LABELS[pastCondition]} has only just cleared`,
+      }
+    : { kind: 'clear', headline: 'No ice, frost or snow', detail: describeWetness(context, steps) };
 }
 
 function lowerFirstLetter(text: string): string {
@@ -97,11 +106,10 @@ export function getOverviewStatus(
   if (missingDataNote) {
     return { kind: 'unknown', headline: missingDataNote, detail: 'No hazard in the other hours' };
   }
-  return {
-    kind: 'clear',
-    headline: isOutlook(run, nowMs) ? 'No hazard in an old outlook' : 'No ice, frost or snow',
-    detail: describeClearRoad(context, overview),
-  };
+  if (isOutlook(run, nowMs)) {
+    return { kind: 'unknown', headline: 'Too old to rely on', detail: 'Its outlook had no hazard' };
+  }
+  return getClearStatus(context, steps);
 }
 
 export interface OverviewTreatment {

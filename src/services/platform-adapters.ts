@@ -34,7 +34,7 @@ export interface MapViewProps {
 /** Platform features that the entry point injects. */
 export interface PlatformAdapters {
   DateTimeField: ComponentType<DateTimeFieldProps>;
-  /** Loads lazily, so it must be rendered inside Suspense. */
+  /** Can load lazily, so it must be rendered inside Suspense. */
   MapView: ComponentType<MapViewProps>;
   secureStore: SecureStore;
   /** Asks before a destructive action and resolves to whether the user confirmed it. */

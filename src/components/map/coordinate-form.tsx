@@ -8,6 +8,7 @@ import { NumberField } from '@/components/ui/number-field';
 import { Section } from '@/components/ui/section';
 import { coordinatesSchema } from '@/domain/coordinates';
 import type { Position } from '@/domain/position';
+import { getTextFieldProps } from '@/utils/form-fields';
 
 const FIELDS = [
   { name: 'lat', label: 'Latitude', hint: 'Negative south of the equator.' },
@@ -44,16 +45,13 @@ export function CoordinateForm({
             key={name}
             control={control}
             name={name}
-            render={({ field, fieldState }) => (
+            render={(controller) => (
               <NumberField
                 label={label}
                 hint={hint}
                 unit="degrees"
                 isSigned
-                value={field.value}
-                error={fieldState.error?.message}
-                onChangeText={field.onChange}
-                onBlur={field.onBlur}
+                {...getTextFieldProps(controller)}
               />
             )}
           />

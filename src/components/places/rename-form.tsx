@@ -10,6 +10,7 @@ import { SPACING } from '@/constants/theme';
 import { placeNameSchema, type Place } from '@/domain/place';
 import { useServices } from '@/hooks/use-services';
 import { renamePlace } from '@/services/place-editing';
+import { getTextFieldProps } from '@/utils/form-fields';
 
 const formSchema = z.object({ name: placeNameSchema });
 
@@ -19,7 +20,7 @@ export function RenameForm({ place, onClose }: { place: Place; onClose: () => vo
     defaultValues: { name: place.name },
     resolver: zodResolver(formSchema),
   });
-  const { field, fieldState } = useController({ control, name: 'name' });
+  const nameController = useController({ control, name: 'name' });
   const saveName = handleSubmit(({ name }) => {
     renamePlace(services, place.id, name);
     onClose();
@@ -33,9 +34,7 @@ export function RenameForm({ place, onClose }: { place: Place; onClose: () => vo
         selectTextOnFocus
         autoCorrect={false}
         enterKeyHint="done"
-        value={field.value}
-        error={fieldState.error?.message}
-        onChangeText={field.onChange}
+        {...getTextFieldProps(nameController)}
         onSubmitEditing={() => void saveName()}
       />
       <View style={styles.buttons}>

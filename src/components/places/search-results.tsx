@@ -74,6 +74,7 @@ function GazetteerResults({
         return (
           <ListRow
             key={`${name} ${lat} ${lon}`}
+            testID="search-result"
             title={name}
             subtitle={description}
             disabled={!savedPlace && !canSelectNewPlace}
