@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { min } from 'd3-array';
 
 import { selectTab, signInByPassword, TEST_PASSWORD } from './support/account.ts';
+import { shiftClock } from './support/clock.ts';
 import { pressButton } from './support/home.ts';
 import {
   createAccount,
@@ -76,7 +77,7 @@ test('places overview: 12 sites are read after one tap from Home, earliest hazar
   const sites = createSites(12);
   // Half past the current hour, so that no hazard starts or ends during the test.
   const nowMs = (Math.floor(Date.now() / HOUR_MS) + 0.5) * HOUR_MS;
-  await page.clock.install({ time: nowMs });
+  await shiftClock(page, nowMs - Date.now());
   await seedPlaces(page, sites);
   await openApp(page, null);
   await pressButton(page, 'Close');
@@ -122,7 +123,7 @@ test('places overview: stored runs show offline with their age', async ({ page }
   await openOverview(page, createSites(3));
 
   await goOffline(page);
-  await page.clock.install({ time: Date.now() + 2 * HOUR_MS });
+  await shiftClock(page, 2 * HOUR_MS);
   await page.reload();
 
   await expect(page.getByText('Offline. Showing saved forecasts.')).toBeVisible();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { shiftClock } from '../support/clock.ts';
 import { pressButton } from '../support/home.ts';
 import { captureScreen, expect, goOffline, openApp, test } from '../support/index.ts';
 import {
@@ -69,7 +70,7 @@ test('places overview', async ({ page }) => {
   await captureScreen(page, 'places-undo');
 
   await goOffline(page);
-  await page.clock.install({ time: Date.now() + 5 * 3_600_000 });
+  await shiftClock(page, 5 * 3_600_000);
   await page.reload();
   await expect(page.getByText('Offline. Showing saved forecasts.')).toBeVisible();
   await captureScreen(page, 'places-offline');

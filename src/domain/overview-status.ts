@@ -126,7 +126,7 @@ export function getOverviewTreatment(
 ): OverviewTreatment | null {
   if (!nextHazard) return null;
   const { action, snowDepth, warnings } = getTreatment(context, nextHazard, leadHours);
-  const notes = [snowDepth && `${snowDepth}.`, ...warnings];
+  const notes = [snowDepth && `Snow: ${lowerFirstLetter(snowDepth)}.`, ...warnings];
   if (worseHazard) {
     const advice = describeTreatment(context, worseHazard, leadHours);
     notes.push(`${ROAD_CONDITION_LABELS[worseHazard.condition]}: ${lowerFirstLetter(advice)}`);

@@ -140,7 +140,7 @@ test('treatment covers the next hazard and a worse one', () => {
   });
   expect(getOverviewTreatment(createContext(run), getPlaceOverview(run, NOW_MS), 2)).toEqual({
     action: 'Treat by 19:00',
-    notes: ['12 cm expected.', 'Black ice: treat by Sun 01:00. Rain may wash the salt off.'],
+    notes: ['Snow: 12 cm expected.', 'Black ice: treat by Sun 01:00. Rain may wash the salt off.'],
   });
 });
 

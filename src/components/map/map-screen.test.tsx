@@ -4,7 +4,7 @@ import { createPlace } from '@test/fixtures';
 import { advanceTime, flushUpdates, launchHome, navigateTo, pressButton } from '@test/launch-app';
 import { seedStoredState } from '@test/memory-storage';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import type * as ReactNative from 'react-native';
 
 interface MockMapboxModule {
   EventTypes: Record<string, string>;
@@ -12,7 +12,8 @@ interface MockMapboxModule {
   setTelemetryEnabled: jest.Mock;
 }
 
-const mapboxModule = NativeModules.RNMBXModule as MockMapboxModule;
+const reactNative = jest.requireActual<typeof ReactNative>('react-native');
+const mapboxModule = reactNative.NativeModules.RNMBXModule as MockMapboxModule;
 // The library's mock lacks this constant, which both native modules export.
 mapboxModule.EventTypes.MapLoadingError = 'MapLoadingError';
 
@@ -20,6 +21,10 @@ const PIN = { lat: 62.2231, lon: 9.5507 };
 
 beforeEach(() => {
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
+  // Mapbox addresses its view by native handle, which the test renderer lacks.
+  jest
+    .spyOn(reactNative as { findNodeHandle: unknown }, 'findNodeHandle', 'get')
+    .mockReturnValue(() => 1);
 });
 
 async function openMap(): ReturnType<typeof launchHome> {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { MessageCard } from '@/components/ui/message-card';
@@ -16,6 +16,9 @@ import { SearchResults } from './search-results';
 
 /** With more places, "Plan a trip" below the list is off screen, so the header offers it too. */
 const MAX_SHORT_LIST_LENGTH = 4;
+
+/** The window width, at font scale 1, that fits the title, two icon buttons and a labelled one. */
+const MIN_FULL_HEADER_WIDTH = 350;
 
 interface PlacesHeaderProps {
   searchText: string;
@@ -58,16 +61,18 @@ export function PlacesHeader({
   onChangeSearchText,
   onShare,
 }: PlacesHeaderProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const { query } = parseSearchQuery(searchText);
+  const hasTripButton = placeCount > MAX_SHORT_LIST_LENGTH;
   return (
     <View style={styles.header}>
       <TabHeader title="Places">
         {placeCount > 0 && <IconButton icon="share" label="Share overview" onPress={onShare} />}
-        {placeCount > MAX_SHORT_LIST_LENGTH ? (
-          <>
-            <IconButton icon="trip" label="Trip" onPress={() => router.push('/trip')} />
-            <IconButton icon="map" label="Map" onPress={openMap} />
-          </>
+        {hasTripButton && (
+          <IconButton icon="trip" label="Trip" onPress={() => router.push('/trip')} />
+        )}
+        {hasTripButton && width / fontScale < MIN_FULL_HEADER_WIDTH ? (
+          <IconButton icon="map" label="Map" onPress={openMap} />
         ) : (
           <Button icon="map" label="Map" onPress={openMap} />
         )}

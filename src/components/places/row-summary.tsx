@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AlertTriangle } from '@/components/ui/alert-triangle';
 import { AppText } from '@/components/ui/app-text';
@@ -18,8 +18,12 @@ import { formatQuantity, MISSING_VALUE } from '@/utils/units';
 
 const ICON_SIZE = 16;
 
+/** In a narrower window the full "road low" label leaves too little room for a name. */
+const MIN_WIDE_WIDTH = 360;
+
 function TitleLine({ place, roadLow }: { place: Place; roadLow: string }): ReactNode {
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_WIDTH;
   return (
     <View style={[styles.titleLine, !isLargeText && styles.inline]}>
       <View style={[styles.inline, !isLargeText && styles.fill]}>
@@ -37,8 +41,13 @@ function TitleLine({ place, roadLow }: { place: Place; roadLow: string }): React
           {place.name}
         </AppText>
       </View>
-      <AppText variant="caption" color="secondaryText" style={!isLargeText && styles.roadLow}>
-        road low <AppText variant="secondaryStrong">{roadLow}</AppText>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        style={!isLargeText && [styles.roadLow, isNarrow && styles.narrowRoadLow]}
+      >
+        {isNarrow ? 'low ' : 'road low '}
+        <AppText variant="secondaryStrong">{roadLow}</AppText>
       </AppText>
     </View>
   );
@@ -72,6 +81,18 @@ export function MissingRunSummary({
   );
 }
 
+function AgeChip({ age }: { age: string }): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.age, { backgroundColor: colors.warningFill }]}>
+      <View role="img" aria-label="Updated">
+        <Icon name="clock" size={13} />
+      </View>
+      <AppText variant="caption">{age}</AppText>
+    </View>
+  );
+}
+
 interface RunSummaryProps {
   place: Place;
   run: ForecastRun;
@@ -80,7 +101,6 @@ interface RunSummaryProps {
 }
 
 export function RunSummary({ place, run, hasFailed }: RunSummaryProps): ReactNode {
-  const colors = useColors();
   const { roadCrewTools, treatmentLeadHours } = useSettings();
   const context = useWordingContext(run);
   const { nowMs, units } = context;
@@ -91,6 +111,9 @@ export function RunSummary({ place, run, hasFailed }: RunSummaryProps): ReactNod
     : null;
   const notes = [missingDataNote && `${missingDataNote}.`, ...(treatment?.notes ?? [])].filter(
     Boolean,
+  );
+  const ageChip = (hasFailed || isOutdated(run.fetchedAt, nowMs)) && (
+    <AgeChip age={formatAge(Date.parse(run.fetchedAt), nowMs)} />
   );
   const isSnow = overview.nextHazard?.type === 'snow';
 
@@ -107,10 +130,12 @@ export function RunSummary({ place, run, hasFailed }: RunSummaryProps): ReactNod
             {headline}
           </AppText>
         </View>
-        {treatment && (
+        {treatment ? (
           <AppText variant="caption" style={styles.strong}>
             {treatment.action}
           </AppText>
+        ) : (
+          ageChip
         )}
       </View>
       <View style={styles.line}>
@@ -121,14 +146,7 @@ export function RunSummary({ place, run, hasFailed }: RunSummaryProps): ReactNod
         >
           {detail}
         </AppText>
-        {(hasFailed || isOutdated(run.fetchedAt, nowMs)) && (
-          <View style={[styles.age, { backgroundColor: colors.warningFill }]}>
-            <View role="img" aria-label="Updated">
-              <Icon name="clock" size={13} />
-            </View>
-            <AppText variant="caption">{formatAge(Date.parse(run.fetchedAt), nowMs)}</AppText>
-          </View>
-        )}
+        {treatment && ageChip}
       </View>
       {notes.length > 0 && <AppText variant="caption">{notes.join(' ')}</AppText>}
     </>
@@ -150,6 +168,7 @@ const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
   strong: { fontWeight: '600' },
   roadLow: { minWidth: 112, textAlign: 'right' },
+  narrowRoadLow: { minWidth: 80 },
   age: {
     alignItems: 'center',
     borderRadius: RADIUS.chip,
