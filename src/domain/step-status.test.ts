@@ -44,6 +44,12 @@ describe('a slippery step', () => {
     });
   });
 
+  test('names both days of a period that began the day before', () => {
+    const run = createRun({ steps: { 9: BLACK_ICE_STEP }, hazards: [createHourlyPeriod(8, 33)] });
+
+    expect(getStatus(run, 9).explanation).toContain('from Fri 08:00 until Sat 09:00.');
+  });
+
   test('lasts through the frost that follows the ice', () => {
     const run = createRun({
       steps: { 9: BLACK_ICE_STEP, 10: FROST_STEP },
@@ -121,7 +127,7 @@ describe('a safe step', () => {
       headline: 'Dry road',
       duration: 'Until Sat 02:00',
       explanation: 'Next: black ice from Sat 02:00 until 09:00, as water freezes on the road.',
-      note: 'Now, on an untreated road',
+      note: 'Now · untreated road',
     });
   });
 
@@ -131,7 +137,7 @@ describe('a safe step', () => {
     });
 
     expect(getStatus(run, 4).explanation).toBe(
-      'Next: frost, then black ice, from Fri 22:00 until Sat 09:00.',
+      'Next: frost, then black ice, from 22:00 until Sat 09:00.',
     );
   });
 
@@ -171,7 +177,7 @@ describe('the outlook', () => {
     expect(getStatus(run, 23).title).toBe('Ice warning');
     expect(getStatus(run, 24)).toMatchObject({
       title: 'Ice possible',
-      note: 'Outlook for an untreated road',
+      note: 'Outlook · untreated road',
     });
   });
 

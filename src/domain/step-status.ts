@@ -49,7 +49,7 @@ function formatFromStep({ time }: WordingContext, step: ForecastStep, timeMs: nu
   return time.formatDateTime(timeMs, getStepStartMs(step));
 }
 
-/** "from 02:00 until 09:00". A span over midnight names both days. */
+/** "from 02:00 until 09:00", or "from Fri 22:00 until Sat 09:00" seen from another day. */
 function describeSpan(
   context: WordingContext,
   step: ForecastStep,
@@ -65,8 +65,9 @@ function describeSpan(
 
   if (!isEndKnown) return isStartKnown ? `${start} ${OPEN_END}` : OPEN_END;
   if (!isStartKnown) return `until ${formatFromStep(context, step, endMs)}`;
-  return getLocalDayNumber(run, startMs) === getLocalDayNumber(run, endMs)
-    ? `${start} until ${time.formatClock(endMs)}`
+  const startDayNumber = getLocalDayNumber(run, startMs);
+  return startDayNumber === stepDayNumber || startDayNumber === getLocalDayNumber(run, endMs)
+    ? `${start} until ${time.formatDateTime(endMs, startMs)}`
     : `from ${formatWithDay(startMs)} until ${formatWithDay(endMs)}`;
 }
 
@@ -194,9 +195,9 @@ function getTitle(step: ForecastStep, alerts: readonly AlertType[], isUncertain:
 }
 
 function getNote({ nowMs }: WordingContext, step: ForecastStep, isUncertain: boolean): string {
-  if (isUncertain) return 'Outlook for an untreated road';
-  if (getStepEndMs(step) <= nowMs) return 'Earlier, on an untreated road';
-  return getStepStartMs(step) <= nowMs ? 'Now, on an untreated road' : 'On an untreated road';
+  if (isUncertain) return 'Outlook · untreated road';
+  if (getStepEndMs(step) <= nowMs) return 'Earlier · untreated road';
+  return getStepStartMs(step) <= nowMs ? 'Now · untreated road' : 'On an untreated road';
 }
 
 /** Returns the status card's text. `periods` is getSlipperyPeriods of the run, computed once. */

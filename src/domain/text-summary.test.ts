@@ -10,7 +10,7 @@ import {
 
 import type { ForecastRun } from './forecast';
 import type { IntervalDayCount } from './overlay-range';
-import { describeInterval, type TextSummary } from './text-summary';
+import { describeInterval, describeRange, type TextSummary } from './text-summary';
 
 const WINTER_RUN = createRun({
   steps: {
@@ -48,7 +48,13 @@ test('names the first hazard before the worst', () => {
 test('leaves out a hazard that is over', () => {
   const run = createRun({ steps: { 1: BLACK_ICE_STEP } });
 
-  expect(describeRun(run, 4).hazards).toBe('No ice, frost or snow expected for 4 days.');
+  expect(describeRun(run, 4).hazards).toBe('No ice, frost or snow expected in the next 4 days.');
+});
+
+test('does not call a later range the next hours', () => {
+  const summary = describeRange(createWordingContext(WINTER_RUN), { startIndex: 12, endIndex: 20 });
+
+  expect(summary.hazards).toBe('No ice, frost or snow expected in these 24 hours.');
 });
 
 test('gives temperatures, rain, snow and strong gusts', () => {
@@ -72,7 +78,9 @@ test('says that a period has no snow', () => {
 test('counts only days with data as free of hazards', () => {
   const summary = describeRun(createRun({ steps: fillSteps(56, 128, UNKNOWN_STEP) }), 16);
 
-  expect(summary.hazards).toBe('No ice, frost or snow expected for the 7 days with a forecast.');
+  expect(summary.hazards).toBe(
+    'No ice, frost or snow expected in the next 7 days with a forecast.',
+  );
   expect(summary.weather).toContain('No forecast yet from Fri 15 Jan 00:00.');
 });
 

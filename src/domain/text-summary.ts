@@ -83,7 +83,7 @@ function countSlipperyHours({ run }: WordingContext, steps: readonly ForecastSte
   });
 }
 
-/** "24 hours", "16 days", or "the 7 days with a forecast" where the others have no data. */
+/** "24 hours", "16 days", or "7 days with a forecast" where the others have no data. */
 function describeSpan(
   context: WordingContext,
   steps: readonly ForecastStep[],
@@ -95,7 +95,7 @@ function describeSpan(
       : countDays(context, countedSteps);
   const knownCount = countUnits(steps.filter(hasData));
   const span = `${knownCount} ${isHourly ? 'hour' : 'day'}${knownCount === 1 ? '' : 's'}`;
-  return knownCount < countUnits(steps) ? `the ${span} with a forecast` : span;
+  return knownCount < countUnits(steps) ? `${span} with a forecast` : span;
 }
 
 function describeHazards(
@@ -105,7 +105,10 @@ function describeHazards(
 ): string {
   const span = describeSpan(context, steps, isHourly);
   const slipperySteps = steps.filter((step) => isSlippery(getStepCondition(step)));
-  if (slipperySteps.length === 0) return `No ice, frost or snow expected for ${span}.`;
+  if (slipperySteps.length === 0) {
+    const beginsNow = steps[0] === findStepAt(context.run, context.nowMs);
+    return `No ice, frost or snow expected in ${beginsNow ? 'the next' : 'these'} ${span}.`;
+  }
   const share = isHourly
     ? `for ${countSlipperyHours(context, slipperySteps)}`
     : `on ${countDays(context, slipperySteps)}`;
