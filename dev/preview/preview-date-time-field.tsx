@@ -28,7 +28,9 @@ export function PreviewDateTimeField({
         border: 0,
         borderRadius: RADIUS.card,
         color: colors.text,
-        font: `600 ${TYPOGRAPHY.secondary.fontSize}px system-ui`,
+        font: `600 ${TYPOGRAPHY.secondary.fontSize}px Arial, sans-serif`,
+        flexGrow: 1,
+        width: 0,
         height: MIN_TOUCH_SIZE,
         padding: `0 ${SPACING.sm}px`,
       }}

@@ -8,11 +8,13 @@ import { pressButton } from './home.ts';
 type Town = Position & { name: string };
 
 // These towns are outside the grid of createPosition, so no test's observation reaches them.
-export const LULEA: Town = { name: 'Luleå', lat: 65.5842, lon: 22.1547 };
-export const KALIX: Town = { name: 'Kalix', lat: 65.853, lon: 23.1565 };
-export const HAPARANDA: Town = { name: 'Haparanda', lat: 65.8355, lon: 24.1368 };
+export const HAMMERFEST: Town = { name: 'Hammerfest', lat: 70.6634, lon: 23.6821 };
+export const ALTA: Town = { name: 'Alta', lat: 69.9689, lon: 23.2717 };
+export const KAUTOKEINO: Town = { name: 'Kautokeino', lat: 69.0125, lon: 23.0412 };
 /** One hour ahead of the others. */
-export const OULU: Town = { name: 'Oulu', lat: 65.0124, lon: 25.4682 };
+export const MUONIO: Town = { name: 'Muonio', lat: 67.9593, lon: 23.6772 };
+
+export const SAFEST_BUTTON_NAME = /^(Safest|Least risk): leave/;
 
 /** Presses `buttonName` and picks `town` by search. */
 export async function addStop(page: Page, buttonName: string, town: Town): Promise<void> {
@@ -45,9 +47,9 @@ export async function setDeparture(
   minuteCount = 0,
 ): Promise<void> {
   const wallClockMs = Date.parse(step.time) + (step.utcOffsetSeconds + minuteCount * 60) * 1000;
-  await page
-    .getByLabel('Departure date and time')
-    .fill(new Date(wallClockMs).toISOString().slice(0, 16));
+  const field = page.getByLabel('Departure date and time');
+  await field.fill(new Date(wallClockMs).toISOString().slice(0, 16));
+  await field.blur();
 }
 
 /** Matches the forecast requests for `town`. */

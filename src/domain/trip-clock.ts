@@ -12,13 +12,16 @@ import { getUtcOffsetSeconds } from './steps';
  */
 export function convertToWallClock(run: ForecastRun | null, timeMs: number): Date {
   if (!run) return new Date(timeMs);
-  return transpose(new UTCDateMini(timeMs + getUtcOffsetSeconds(run, timeMs) * SECOND_MS), Date);
+  return transpose(
+    new UTCDateMini(timeMs + getUtcOffsetSeconds(run, timeMs) * SECOND_MS),
+    new Date(0),
+  );
 }
 
 /** The inverse of convertToWallClock. */
 export function convertFromWallClock(run: ForecastRun | null, wallClock: Date): number {
   if (!run) return wallClock.getTime();
-  const wallClockMs = transpose(wallClock, UTCDateMini).getTime();
+  const wallClockMs = transpose(wallClock, new UTCDateMini(0)).getTime();
   // The offset depends on the result, so a first estimate selects it.
   const estimatedMs = wallClockMs - getUtcOffsetSeconds(run, wallClockMs) * SECOND_MS;
   return wallClockMs - getUtcOffsetSeconds(run, estimatedMs) * SECOND_MS;

@@ -1,13 +1,9 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useScrubGesture } from '@/components/charts/use-scrub-gesture';
 import { useContentWidth } from '@/components/home/content-column';
 import { Icon } from '@/components/ui/icon';
 import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
@@ -83,20 +79,7 @@ export function DepartureStrip({
     if (nextMs !== undefined) onSelect(nextMs);
   }
 
-  const tap = useTapGesture({
-    disableReanimated: true,
-    maxDistance: 10,
-    onActivate: selectDepartureAt,
-  });
-  const drag = usePanGesture({
-    testID: 'departure-drag',
-    disableReanimated: true,
-    activeOffsetX: [-6, 6],
-    failOffsetY: [-12, 12],
-    onActivate: selectDepartureAt,
-    onUpdate: selectDepartureAt,
-  });
-  const gesture = useCompetingGestures(drag, tap);
+  const gesture = useScrubGesture('departure', selectDepartureAt);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -1,9 +1,9 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
-import { setLegDuration, type TripLeg } from '@/domain/trip';
+import { MAX_STOP_COUNT, setLegDuration, type TripLeg } from '@/domain/trip';
 import type { Arrival } from '@/domain/trip-rating';
 import type { TripStore } from '@/services/trip-store';
 import { createTimeFormatter } from '@/utils/time';
@@ -11,6 +11,9 @@ import { createTimeFormatter } from '@/utils/time';
 import { ArrivalRow } from './arrival-row';
 import { LegRow } from './leg-row';
 import { openStopPicker } from './open-stop-picker';
+
+/** Later stops are below the fold, so they render after the first frame. */
+const INITIAL_STOP_COUNT = 2;
 
 interface TimelineProps {
   store: TripStore;
@@ -24,10 +27,11 @@ function isInForeignZone({ stop, timeMs }: Arrival): boolean {
 }
 
 export function Timeline({ store, arrivals, legs, canAddStop }: TimelineProps): ReactNode {
+  const renderedCount = useDeferredValue(MAX_STOP_COUNT, INITIAL_STOP_COUNT);
   const hasForeignZone = arrivals.some(isInForeignZone);
   return (
     <Card style={styles.card}>
-      {arrivals.map((arrival, index) => {
+      {arrivals.slice(0, renderedCount).map((arrival, index) => {
         const leg = legs[index];
         return (
           <Fragment key={arrival.stop.id}>

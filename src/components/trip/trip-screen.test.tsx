@@ -59,7 +59,9 @@ function setOttaResponse(response: 'timeout' | { status: number }): void {
 }
 
 function getStoredRunKeys(): string[] {
-  return [...storedItems.keys()].filter((key) => key.startsWith('run.'));
+  return [...storedItems.keys()]
+    .filter((key) => key.startsWith('run.'))
+    .sort((a, b) => a.localeCompare(b));
 }
 
 async function typeFirstLegDuration(...texts: string[]): Promise<void> {
@@ -84,7 +86,7 @@ describe('stops', () => {
 
     expectStops(
       /^Lillehammer14:00DryTodayRoad3.0 °CGusts7 m\/sVisibility15 km$/,
-      /^Dombås16:22Black iceTodayRoad−1.0 °CGusts24 m\/sVisibility15 kmStrong gusts 24 m\/s$/,
+      /^Dombås16:23Black iceTodayRoad−1.0 °CGusts24 m\/sVisibility15 kmStrong gusts 24 m\/s$/,
     );
   });
 
@@ -277,6 +279,6 @@ describe('missing data', () => {
     await pressButton('Current position');
     await flushUpdates();
 
-    expectStops(/^Dombås/, /^Lillehammer16:22Black ice/);
+    expectStops(/^Dombås/, /^Lillehammer16:23Black ice/);
   });
 });

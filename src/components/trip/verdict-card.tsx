@@ -58,7 +58,7 @@ export function VerdictCard({ departure, sourceRun, children }: VerdictCardProps
 const styles = StyleSheet.create({
   texts: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
   headline: { justifyContent: 'center', minHeight: TYPOGRAPHY.headline.lineHeight },
-  explanation: { minHeight: 2 * TYPOGRAPHY.secondary.lineHeight },
+  explanation: { marginTop: SPACING.xxs, minHeight: 2 * TYPOGRAPHY.secondary.lineHeight },
   notes: {
     alignItems: 'center',
     columnGap: SPACING.xs,
