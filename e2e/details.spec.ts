@@ -7,7 +7,7 @@ import { createPosition, expect, fetchForecast, openApp, test } from './support/
 const BLACK_ICE_INDEX = 9;
 
 /** Reloads the app, so the settings that a screen shows have come from storage. */
-async function restartAt(page: Page, path: string): Promise<void> {
+async function restartApp(page: Page, path: string): Promise<void> {
   await page.goto(path);
 }
 
@@ -16,17 +16,17 @@ test('acceptance 6: imperial units show °F and mph, on the diagram axes too', a
   const axes = page.getByTestId('diagram-axes');
   await expect(axes).toContainText('0 °C');
 
-  await restartAt(page, '/settings');
+  await restartApp(page, '/settings');
   await page.getByRole('radio', { name: 'Imperial' }).tap();
 
-  await restartAt(page, '/diagram');
+  await restartApp(page, '/diagram');
   await selectDiagramStep(page, BLACK_ICE_INDEX);
   await expect(axes).toContainText('32 °F');
   await expect(axes).toContainText('mph');
   await expect(page.getByTestId('enlarged-step')).toContainText('30.2 °F');
   await expect(page.locator('body')).not.toContainText(/°C|m\/s|\d mm/);
 
-  await restartAt(page, '/text');
+  await restartApp(page, '/text');
   await expect(page.getByTestId('text-step').first()).toContainText(/°F.*mph.*inHg/);
   await expect(page.locator('body')).not.toContainText(/°C|m\/s|\d mm|hPa/);
 });
@@ -39,10 +39,10 @@ test('acceptance 10: a gust threshold of 15 adds triangles at 15 to 20 m/s', asy
   await selectDiagramStep(page, index);
   await expect(page.getByTestId(`diagram-alert-${index}`)).toHaveCount(0);
 
-  await restartAt(page, '/settings');
+  await restartApp(page, '/settings');
   await page.getByLabel('Gust threshold').fill('15');
 
-  await restartAt(page, '/diagram');
+  await restartApp(page, '/diagram');
   await selectDiagramStep(page, index);
   await expect(page.getByTestId(`diagram-alert-${index}`)).toBeVisible();
   await expect(page.getByTestId('enlarged-step')).toContainText('Strong gusts 17 m/s');
@@ -52,10 +52,10 @@ test('acceptance 11: turning dew point off removes its curve', async ({ page }) 
   await openApp(page, createPosition(), '/diagram');
   await expect(page.getByTestId('series-dewPointC').first()).toBeAttached();
 
-  await restartAt(page, '/settings');
+  await restartApp(page, '/settings');
   await page.getByRole('checkbox', { name: 'Dew point' }).uncheck();
 
-  await restartAt(page, '/diagram');
+  await restartApp(page, '/diagram');
   await expect(page.getByTestId('series-surfaceTempC').first()).toBeAttached();
   await expect(page.getByTestId('series-dewPointC')).toHaveCount(0);
 });

@@ -144,13 +144,14 @@ export function createMainPanel(
   { fields, barFields }: Pick<MainPanel, 'fields' | 'barFields'>,
   { steps, units, top, bottom, lineHeight }: PanelOptions & { lineHeight: number },
 ): MainPanel {
-  const convert = (valueC: number): number => convertToDisplay('temperature', valueC, units);
-  const scale = scaleLinear(getTemperatureDomainC(getValues(steps, fields)).map(convert), [
-    bottom,
-    top,
-  ]);
+  const convertTemperature = (valueC: number): number =>
+    convertToDisplay('temperature', valueC, units);
+  const scale = scaleLinear(
+    getTemperatureDomainC(getValues(steps, fields)).map(convertTemperature),
+    [bottom, top],
+  );
   const unit = getUnit('temperature', units).label;
-  const freezingY = scale(convert(0));
+  const freezingY = scale(convertTemperature(0));
   const temperatureTicks = (fields.length > 0 ? scale.ticks(TEMPERATURE_TICK_COUNT) : [])
     .map((value) => ({ y: scale(value), label: `${formatNumber(value, 0)}°` }))
     .filter(({ y }) => Math.abs(y - freezingY) >= lineHeight);
@@ -172,8 +173,8 @@ export function createMainPanel(
     bottom,
     fields,
     unit,
-    ticks: [{ y: freezingY, label: `${convert(0)} ${unit}` }, ...temperatureTicks],
-    getY: (valueC) => scale(convert(valueC)),
+    ticks: [{ y: freezingY, label: `${convertTemperature(0)} ${unit}` }, ...temperatureTicks],
+    getY: (valueC) => scale(convertTemperature(valueC)),
     freezingY,
     barFields,
     amountTicks,

@@ -13,19 +13,20 @@ import { hasData } from '@/domain/steps';
 import { useSettings } from '@/hooks/use-settings';
 
 export function StepBand({ step, detail }: { step: ForecastStep; detail: string }): ReactNode {
-  const { thresholds } = useSettings();
+  const { thresholds, airMinus } = useSettings();
   const condition = getStepCondition(step);
   return (
     <ConditionBand
       condition={condition}
       title={ROAD_CONDITION_LABELS[condition]}
       detail={detail}
+      isLarge={airMinus}
       hasAlert={getStepAlerts(step, thresholds).length > 0}
     />
   );
 }
 
-/** The alerts in words and what qualifies the values. Only Air- repeats the band's title, enlarged. */
+/** The alerts that StepBand does not name, and what qualifies the values. */
 export function StepNotices({
   step,
   isOutlook = false,
@@ -48,7 +49,7 @@ export function StepNotices({
   }
 
   const bandTitle = ROAD_CONDITION_LABELS[getStepCondition(step)];
-  const alerts = describeAlerts(step, settings).filter((alert) => airMinus || alert !== bandTitle);
+  const alerts = describeAlerts(step, settings).filter((alert) => alert !== bandTitle);
   const notes = [
     isOutlook && 'Outlook, less certain',
     step.observationAdjusted && 'Adjusted by observation',
