@@ -165,12 +165,16 @@ func TestSettingAPasswordNeedsASessionFromTheLast15Minutes(t *testing.T) {
 func BenchmarkWrongPassword(b *testing.B) {
 	server := apitest.StartWithMail(b, func(server *apitest.Server) { server.PasswordHashCost = bcrypt.DefaultCost })
 	createUserWithPassword(b, server, password)
-	for name, address := range map[string]string{"existing account": email, "missing account": "ola@example.test"} {
-		b.Run(name, func(b *testing.B) {
-			for b.Loop() {
-				server.Clock.Advance(15 * time.Minute)
-				require.Equal(b, http.StatusUnauthorized, signInWithPassword(b, server, address, "wrong password").Status)
-			}
-		})
+	totalsByUnit := map[string]time.Duration{}
+	for b.Loop() {
+		server.Clock.Advance(15 * time.Minute)
+		for unit, address := range map[string]string{"ms/existing-account": email, "ms/missing-account": "ola@example.test"} {
+			startTime := time.Now()
+			require.Equal(b, http.StatusUnauthorized, signInWithPassword(b, server, address, "wrong password").Status)
+			totalsByUnit[unit] += time.Since(startTime)
+		}
+	}
+	for unit, total := range totalsByUnit {
+		b.ReportMetric(float64(total.Milliseconds())/float64(b.N), unit)
 	}
 }

@@ -1,13 +1,14 @@
 package jobs_test
 
 import (
+	"context"
 	"net/http"
 	"strings"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -45,16 +46,21 @@ func startJobServer(t *testing.T, initialFaults ...func(*faultproxy.Proxy)) jobS
 	return jobServer{AccountServer: server, provider: provider, redisProxy: redisProxy}
 }
 
+// deleteQueue deletes the keys of one queue. asynq's Inspector would leave its counters behind.
 func deleteQueue(t *testing.T, queueName string) {
 	t.Helper()
-	redisOptions, err := asynq.ParseRedisURI(apitest.GetRedisURL())
+	ctx := context.WithoutCancel(t.Context())
+	redisOptions, err := redis.ParseURL(apitest.GetRedisURL())
 	require.NoError(t, err)
-	inspector := asynq.NewInspector(redisOptions)
-	defer inspector.Close()
-	if err := inspector.DeleteQueue(queueName, true); err != nil {
-		// The queue does not exist if the test enqueued nothing.
-		t.Logf("queue %s was not deleted: %v", queueName, err)
+	client := redis.NewClient(redisOptions)
+	defer client.Close()
+
+	keys, err := client.Keys(ctx, "asynq:{"+queueName+"}:*").Result()
+	require.NoError(t, err)
+	for _, key := range keys {
+		require.NoError(t, client.Del(ctx, key).Err())
 	}
+	require.NoError(t, client.SRem(ctx, "asynq:queues", queueName).Err())
 }
 
 func (s jobServer) waitUntilTrue(t *testing.T, query string, args ...any) {
