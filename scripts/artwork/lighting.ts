@@ -13,7 +13,7 @@ function getHeadlightIntensity(x: number, y: number): number {
   if (y <= 0) return 0;
   const { lateralM, distanceM } = projectToGround(x, y);
   const beam = smoothstep(3.3 + distanceM * 0.17, 0.6, Math.abs(lateralM));
-  return beam * smoothstep(8, 85, y) * smoothstep(400, 130, y);
+  return beam * smoothstep(2, 52, y) * smoothstep(400, 130, y);
 }
 
 const LIGHTING_SHADERS = {
@@ -37,7 +37,7 @@ const LIGHTING_SHADERS = {
       [13, 30, 80],
       smoothstep(0.2, 1, depth) + 0.6 * smoothstep(10, 60, y),
     ),
-    alpha: 0.72 + 0.08 * smoothstep(45, -5, y) - 0.5 * getHeadlightIntensity(x, y),
+    alpha: 0.67 + 0.11 * smoothstep(40, -5, y) - 0.5 * getHeadlightIntensity(x, y),
   }),
 } satisfies Record<string, LightingShader>;
 
@@ -71,12 +71,12 @@ function drawReflectors(raster: Raster): void {
 export function renderLighting(lighting: Lighting, depthMap: Raster): Raster {
   const shade: LightingShader = LIGHTING_SHADERS[lighting];
   const isDark = lighting === 'night' || lighting === 'twilight';
-  // Without extra coverage on edge pixels, the daylight layer shows as a bright fringe.
-  const edgeGain = isDark ? 1.8 : 1;
   const raster = new Raster(depthMap.frame, depthMap.pixelsPerUnit).fill((x, y) => {
     const depthPixel = depthMap.getPixel(x, y);
     const { color, alpha } = shade(depthPixel.color[0] / 255, x, y);
-    return { color, alpha: alpha * clampUnit(depthPixel.alpha * edgeGain) };
+    // A dark overlay is dilated upward; otherwise the daylight layer shows as a bright fringe.
+    const dilation = isDark ? depthMap.getPixel(x, y + 1 / depthMap.pixelsPerUnit).alpha : 0;
+    return { color, alpha: alpha * clampUnit(depthPixel.alpha + 0.8 * dilation) };
   });
   if (isDark) drawReflectors(raster);
   return raster;

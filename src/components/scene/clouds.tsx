@@ -21,12 +21,15 @@ const STAGE_UNITS_PER_METER = 1.1;
 
 export function Clouds({ imageKey, opacity, driftMs, size }: CloudsProps): ReactNode {
   const frameStyle = getFrameStyle(SCENE_FRAMES.clouds, size);
-  // A whole number of pixels leaves no seam between the two tiles.
+  // A width and an offset in whole pixels leave no antialiased seam between the two tiles.
+  const pixelRatio = PixelRatio.get();
   const tileWidth = PixelRatio.roundToNearestPixel(frameStyle.width);
   const tileStyle = { width: tileWidth, height: frameStyle.height };
   const progress = useLoopProgress((driftMs * STAGE_UNITS_PER_METER) / SCENE_FRAMES.clouds.width);
   const driftStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (progress.get() - 1) * tileWidth }],
+    transform: [
+      { translateX: Math.round((progress.get() - 1) * tileWidth * pixelRatio) / pixelRatio },
+    ],
   }));
 
   return (
