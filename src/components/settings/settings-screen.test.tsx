@@ -9,10 +9,15 @@ import {
 } from '@test/launch-app';
 import { storedItems } from '@test/memory-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { DEFAULT_THRESHOLDS } from '@/domain/alerts';
 import type { Settings } from '@/domain/settings';
+
+/** Testing Library's switch matchers do not know Android's native switch, whose props differ. */
+const SWITCH_VALUE_PROP = Platform.OS === 'android' ? 'on' : 'value';
+const LOCKED_SWITCH_PROPS =
+  Platform.OS === 'android' ? { on: true, enabled: false } : { value: true, disabled: true };
 
 async function openSettings(): Promise<void> {
   await launchHome();
@@ -42,8 +47,8 @@ test('settings persist across a restart', async () => {
   await openSettings();
   for (const name of ['Imperial', 'Dark', '14 days']) await pressControl('radio', name);
   await pressControl('checkbox', 'Pressure');
-  await fireEvent(screen.getByRole('switch', { name: 'Auto-update' }), 'valueChange', false);
-  await fireEvent(screen.getByRole('switch', { name: 'Road crew tools' }), 'valueChange', true);
+  await fireEvent(screen.getByLabelText('Auto-update'), 'valueChange', false);
+  await fireEvent(screen.getByLabelText('Road crew tools'), 'valueChange', true);
   await pressButton('Longer lead time');
   await typeText('Gust threshold', '35');
   await screen.unmount();
@@ -53,8 +58,8 @@ test('settings persist across a restart', async () => {
   for (const name of ['Imperial', 'Dark', '14 days'])
     expect(screen.getByRole('radio', { name })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'Pressure' })).toBeChecked();
-  expect(screen.getByRole('switch', { name: 'Auto-update' })).not.toBeChecked();
-  expect(screen.getByRole('switch', { name: 'Road crew tools' })).toBeChecked();
+  expect(screen.getByLabelText('Auto-update')).toHaveProp(SWITCH_VALUE_PROP, false);
+  expect(screen.getByLabelText('Road crew tools')).toHaveProp(SWITCH_VALUE_PROP, true);
   expect(screen.getByText('2.5 h')).toBeOnTheScreen();
   expect(screen.getByLabelText('Gust threshold')).toHaveDisplayValue('35');
 });
@@ -71,8 +76,7 @@ test('ice and frost alerts are locked on', async () => {
   await openSettings();
 
   for (const name of ['Ice', 'Frost']) {
-    expect(screen.getByRole('switch', { name })).toBeChecked();
-    expect(screen.getByRole('switch', { name })).toHaveProp('disabled', true);
+    expect(screen.getByLabelText(name).props).toMatchObject(LOCKED_SWITCH_PROPS);
   }
 });
 
@@ -122,7 +126,7 @@ test('switching units and leaving a field changes no stored threshold', async ()
 test('an alert that is switched off keeps its threshold', async () => {
   await openSettings();
 
-  await fireEvent(screen.getByRole('switch', { name: 'Strong gusts' }), 'valueChange', false);
+  await fireEvent(screen.getByLabelText('Strong gusts'), 'valueChange', false);
   await flushUpdates();
 
   expect(readStoredSettings().thresholds.gust).toEqual({ value: 20, enabled: false });
