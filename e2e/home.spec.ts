@@ -130,6 +130,18 @@ test('a swipe over the scene moves one step', async ({ page }) => {
   await expect.poll(() => readSelectedIndex(page, run)).toBe(9);
 });
 
+test('a tap on the chart selects that step', async ({ page }) => {
+  const position = createPosition();
+  const run = await fetchForecast(position);
+  await openHome(page, position);
+  await pressButton(page, 'Forward 24 hours');
+  const { width } = await readBox(page.getByRole('slider'));
+
+  await page.getByRole('slider').tap({ position: { x: width - 4, y: 50 } });
+
+  await expect.poll(() => readSelectedIndex(page, run)).toBeGreaterThanOrEqual(31);
+});
+
 test('a drag over the chart selects the step where it ends', async ({ page }) => {
   const position = createPosition();
   const run = await fetchForecast(position);

@@ -6,6 +6,7 @@ test('intervals and wind', async ({ page }) => {
   await openApp(page, LILLEHAMMER);
   for (const dayCount of [4, 7, 14, 16]) {
     await page.getByRole('radio', { name: `${dayCount} days`, exact: true }).click();
+    await expect(page.getByTestId('text-summary')).toContainText(`${dayCount} days`);
     await captureScreen(page, `summary-${dayCount}-days`);
   }
   await page.getByTestId('summary').getByRole('link').scrollIntoViewIfNeeded();

@@ -1,4 +1,6 @@
+import { UTCDate } from '@date-fns/utc';
 import { expect, type Page } from '@playwright/test';
+import { format } from 'date-fns/format';
 
 import type { Position } from '../../dev/services/open-meteo/geography.ts';
 import type { Schemas } from './api.ts';
@@ -14,13 +16,14 @@ export async function pressButton(page: Page, name: string): Promise<void> {
 export async function openHome(page: Page, position: Position): Promise<void> {
   await openApp(page, position);
   await pressButton(page, 'Close');
-  await expect(page.getByTestId('status-card')).toBeVisible();
+  // The card is whole in the viewport once Home has measured its height.
+  await expect(page.getByTestId('status-card')).toBeInViewport({ ratio: 0.9 });
 }
 
 /** Returns the beginning of Home's label for `step`: "Sat 9 Jan · 03:00". */
 export function formatStepStart(step: Schemas['ForecastStep']): string {
-  const localDate = new Date(Date.parse(step.time) + step.utcOffsetSeconds * 1000);
-  return localDate.toUTCString().replace(/^(\w+), 0?(\d+ \w+) \d+ (\d+:\d+).*$/, '$1 $2 · $3');
+  const localMs = Date.parse(step.time) + step.utcOffsetSeconds * 1000;
+  return format(new UTCDate(localMs), 'EEE d MMM · HH:mm');
 }
 
 export async function readSelectedIndex(page: Page, run: Schemas['ForecastRun']): Promise<number> {

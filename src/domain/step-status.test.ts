@@ -111,6 +111,12 @@ describe('a slippery step', () => {
     expect(getStatus(run, 9).explanation).toMatch(/^Freezing rain glazes the road/);
   });
 
+  test('shows the road low where the mean is above freezing', () => {
+    const run = createRun({ steps: { 9: { ...BLACK_ICE_STEP, surfaceTempC: 1.9 } } });
+
+    expect(getStatus(run, 9).keyField).toBe('surfaceTempMinC');
+  });
+
   test('names every alert', () => {
     const run = createRun({
       steps: { 9: { ...BLACK_ICE_STEP, alerts: ['ice', 'frost'], gustMs: 24, visibilityM: 150 } },

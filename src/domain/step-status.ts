@@ -13,6 +13,7 @@ import {
   type RoadCondition,
 } from './road-condition';
 import { filterPeriodsBetween, type SlipperyPeriod } from './slippery-periods';
+import type { MeasurementField } from './step-variables';
 import { getLocalDayNumber, getStepEndMs, getStepStartMs, hasData } from './steps';
 import type { WordingContext } from './wording-context';
 
@@ -32,6 +33,8 @@ export interface StepStatus extends StatusWording {
   title: string;
   /** What qualifies the status: "Outlook · untreated road". */
   note: string;
+  /** The measurement that says most about the step, after its two temperatures. */
+  keyField: MeasurementField;
 }
 
 const MIN_HEADLINE_SNOW_DEPTH_CM = 1;
@@ -200,6 +203,17 @@ function getNote({ nowMs }: WordingContext, step: ForecastStep, isUncertain: boo
   return getStepStartMs(step) <= nowMs ? 'Now · untreated road' : 'On an untreated road';
 }
 
+function getKeyField(step: ForecastStep, alerts: readonly AlertType[]): MeasurementField {
+  if (alerts.includes('gust')) return step.gustMs === null ? 'windMs' : 'gustMs';
+  if (alerts.includes('lowVisibility')) return 'visibilityM';
+  if (alerts.includes('surfaceWater')) return 'surfaceWaterMm';
+  if (alerts.includes('newSnow') || step.surfaceState === 'snow') return 'newSnowCm';
+  // The coldest hour explains ice or frost on a road whose mean is above freezing.
+  return step.alerts.length > 0 && (step.surfaceTempC ?? 0) > 0
+    ? 'surfaceTempMinC'
+    : 'surfaceWaterMm';
+}
+
 /** Returns the status card's text. `periods` is getSlipperyPeriods of the run, computed once. */
 export function getStepStatus(
   context: WordingContext,
@@ -214,5 +228,6 @@ export function getStepStatus(
     alerts,
     title: getTitle(step, alerts, isUncertain),
     note: getNote(context, step, isUncertain),
+    keyField: getKeyField(step, alerts),
   };
 }

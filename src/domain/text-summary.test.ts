@@ -71,6 +71,12 @@ test('uses imperial units throughout', () => {
   );
 });
 
+test('counts all of today’s rain, as the rainiest day does', () => {
+  const run = createRun({ steps: { 1: { precipMm: 7 } } });
+
+  expect(describeRun(run, 16).weather).toContain('7 mm of rain');
+});
+
 test('says that a period has no snow', () => {
   expect(describeRun(WINTER_RUN, 4).weather).toContain('No snow, and 2 mm of rain.');
 });

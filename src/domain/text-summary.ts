@@ -5,9 +5,15 @@ import { formatQuantity } from '@/utils/units';
 
 import { getPeakWindMs, getStepAlerts } from './alerts';
 import { getWorstStep } from './day-status';
+import { getRemainingDays } from './extremes';
 import type { ForecastStep } from './forecast';
 import { isOutlook } from './outlook';
-import { getOverlayRange, type IntervalDayCount, type StepRange } from './overlay-range';
+import {
+  containsIndex,
+  getOverlayRange,
+  type IntervalDayCount,
+  type StepRange,
+} from './overlay-range';
 import { sumNewSnowCm, sumRainMm } from './precipitation';
 import { getStepCondition, isSlippery, ROAD_CONDITION_LABELS } from './road-condition';
 import { filterPeriodsBetween, getSlipperyPeriods } from './slippery-periods';
@@ -65,7 +71,10 @@ function describeMainHazards(context: WordingContext, steps: readonly ForecastSt
   const lead = `${ROAD_CONDITION_LABELS[getStepCondition(leadStep)]} ${describeHazardTime(context, leadStep)}`;
   if (!nextStep) return `${lead}.`;
   const nextLabel = ROAD_CONDITION_LABELS[getStepCondition(nextStep)].toLowerCase();
-  return `${lead}, then ${nextLabel} ${describeHazardTime(context, nextStep)}.`;
+  const describeNextTime = isOutlook(context.run, getStepStartMs(leadStep))
+    ? describeWhen
+    : describeHazardTime;
+  return `${lead}, then ${nextLabel} ${describeNextTime(context, nextStep)}.`;
 }
 
 function countDays({ run }: WordingContext, steps: readonly ForecastStep[]): number {
@@ -156,19 +165,28 @@ function describeMissingData(
     : `No forecast yet from ${startTime}.`;
 }
 
-/** Summarises the steps of `range`. Past steps are left out unless the whole range is past. */
+/**
+ * Summarises `range`. Unless all of it is past, hazards begin at the current step, and temperatures and
+ * totals begin with today, as the extremes do.
+ */
 export function describeRange(context: WordingContext, range: StepRange): TextSummary {
+  const { run, nowMs } = context;
   const { startIndex, endIndex } = range;
-  const nowIndex = getNearestStepIndex(context.run, context.nowMs);
-  const firstIndex = nowIndex < endIndex ? Math.max(startIndex, nowIndex) : startIndex;
-  const steps = context.run.steps.slice(firstIndex, endIndex);
+  const sliceFrom = (index: number): ForecastStep[] =>
+    run.steps.slice(containsIndex(range, index) ? index : startIndex, endIndex);
+  const steps = sliceFrom(getNearestStepIndex(run, nowMs));
   if (!steps.some(hasData)) return { hazards: 'No forecast yet for this period.', weather: '' };
+
+  const wholeDaySteps = sliceFrom(getRemainingDays(run, nowMs)[0]?.startIndex ?? startIndex);
+  const weatherSentences = [
+    describeTemperatures(context, wholeDaySteps),
+    describePrecipitation(context, wholeDaySteps),
+    describeStrongGusts(context, steps),
+    describeMissingData(context, steps),
+  ];
   return {
     hazards: describeHazards(context, steps, endIndex - startIndex <= STEPS_PER_DAY),
-    weather: [describeTemperatures, describePrecipitation, describeStrongGusts, describeMissingData]
-      .map((describeSteps) => describeSteps(context, steps))
-      .filter(Boolean)
-      .join(' '),
+    weather: weatherSentences.filter(Boolean).join(' '),
   };
 }
 

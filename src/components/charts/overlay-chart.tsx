@@ -1,11 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { OVERLAY_COLORS } from '@/constants/overlay-colors';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -19,6 +14,7 @@ import { createOverlayGeometry, OVERLAY_ROWS, type OverlayGeometry } from './ove
 import { LABEL_LINE_HEIGHT, useOverlayLabelScale } from './overlay-label';
 import { OverlayPlot } from './overlay-plot';
 import { useAdjustableChart } from './use-adjustable-chart';
+import { useScrubGesture } from './use-scrub-gesture';
 
 interface OverlayChartProps {
   run: ForecastRun;
@@ -81,21 +77,7 @@ export function OverlayChart({ run, range, width, label }: OverlayChartProps): R
     selectStep(getStep(run, range.startIndex + Math.min(Math.max(offset, 0), stepCount - 1)));
   }
 
-  const tap = useTapGesture({
-    testID: 'overlay-tap',
-    disableReanimated: true,
-    maxDistance: 10,
-    onActivate: selectStepAt,
-  });
-  const drag = usePanGesture({
-    testID: 'overlay-drag',
-    disableReanimated: true,
-    activeOffsetX: [-6, 6],
-    failOffsetY: [-12, 12],
-    onActivate: selectStepAt,
-    onUpdate: selectStepAt,
-  });
-  const gesture = useCompetingGestures(drag, tap);
+  const gesture = useScrubGesture('overlay', selectStepAt);
   const geometry = createOverlayGeometry(context, range, plotWidth, labelScale);
   const height = OVERLAY_ROWS.bottom + LABEL_LINE_HEIGHT * labelScale + SPACING.xs;
 

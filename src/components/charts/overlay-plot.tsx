@@ -55,8 +55,7 @@ export function OverlayPlot({
           {geometry.segments.map(({ condition, x, width }) => (
             <Rect
               key={x}
-              x={x + segmentGap / 2}
-              y={strip}
+              transform={`translate(${x + segmentGap / 2} ${strip})`}
               width={width - segmentGap}
               height={bottom - strip}
               rx={2}

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FreshnessBanner } from '@/components/forecast/freshness-banner';
@@ -39,8 +39,9 @@ interface SelectedSceneProps {
 /** How far the scene reaches behind the status card. */
 const CARD_OVERLAP = 18;
 
+/** The scene cross-fades, so it can follow at low priority and let the values paint first. */
 function SelectedScene({ run, isVisible, headerHeight }: SelectedSceneProps): ReactNode {
-  const { step } = useSelectedStep(run);
+  const step = useDeferredValue(useSelectedStep(run).step);
   const isActive = useIsFocused() && isVisible;
   return <RoadScene run={run} step={step} isActive={isActive} headerHeight={headerHeight} />;
 }

@@ -1,12 +1,17 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { fakeApi } from '@test/fake-api';
 import { setWindow } from '@test/fake-device';
 import { BLACK_ICE_STEP, createHazardPeriod, createRun, UNKNOWN_STEP } from '@test/fixtures';
 import { flushUpdates, launchApp, launchHome, pressButton, seedSettings } from '@test/launch-app';
+
+// Gesture Handler's test utilities ask for the UI runtime on import, and Jest has none.
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual<object>('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}));
 
 const ICY_RUN = createRun({ steps: { 9: BLACK_ICE_STEP }, hazards: [createHazardPeriod(9, 10)] });
 
@@ -15,8 +20,7 @@ function getStatusCard(): ReturnType<typeof within> {
 }
 
 async function fireGesture(testId: string, event: Record<string, number>): Promise<void> {
-  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...event, state }));
-  await act(() => fireGestureHandler(getByGestureTestId(testId), events));
+  await act(() => fireGestureHandler(getByGestureTestId(testId), [event]));
 }
 
 beforeEach(() => {
@@ -91,6 +95,24 @@ describe('stepping', () => {
     await pressButton('Now');
 
     expect(screen.getByTestId('step-label')).toHaveTextContent(/^Fri 8 Jan · 12:00/);
+  });
+
+  test('a short drag does not step', async () => {
+    await launchHome();
+
+    await fireGesture('scene-swipe', { translationX: -20, velocityX: 0 });
+
+    expect(screen.getByTestId('step-label')).toHaveTextContent(/^Fri 8 Jan · 12:00/);
+  });
+
+  test('a screen reader steps through the chart as one control', async () => {
+    await launchHome();
+
+    await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(screen.getByTestId('step-label')).toHaveTextContent(/^Fri 8 Jan · 15:00/);
   });
 
   test('a drag past the edge of the chart stops at its last step', async () => {

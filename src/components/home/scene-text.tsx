@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/ui/app-text';
 import { OVERLAY_COLORS } from '@/constants/overlay-colors';
@@ -11,7 +12,9 @@ export function SceneText({ style, ...props }: AppTextProps): ReactNode {
     <AppText
       maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
       {...props}
-      style={[{ color: OVERLAY_COLORS.text }, style]}
+      style={[styles.text, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({ text: { color: OVERLAY_COLORS.text } });

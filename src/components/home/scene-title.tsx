@@ -5,6 +5,7 @@ import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import type { ForecastRun } from '@/domain/forecast';
 import { useSettings } from '@/hooks/use-settings';
 import { useSelectedStep } from '@/hooks/use-step-selection';
+import { useIsLargeText } from '@/hooks/use-theme';
 import { useTimeFormatter } from '@/hooks/use-time-formatter';
 
 import { useContentWidth } from './content-column';
@@ -19,6 +20,7 @@ export const TITLE_HEIGHT = 68;
 export function SceneTitle({ placeName, run }: { placeName: string; run: ForecastRun }): ReactNode {
   const { step } = useSelectedStep(run);
   const { airMinus, units } = useSettings();
+  const isLargeText = useIsLargeText();
   const time = useTimeFormatter(run);
   const textWidth = useContentWidth() - WIND_DIAL_WIDTH;
   return (
@@ -35,7 +37,10 @@ export function SceneTitle({ placeName, run }: { placeName: string; run: Forecas
             {placeName}
           </SceneText>
         </View>
-        <SceneText testID="step-label" variant={airMinus ? 'value' : 'secondaryStrong'}>
+        <SceneText
+          testID="step-label"
+          variant={airMinus && !isLargeText ? 'value' : 'secondaryStrong'}
+        >
           {time.formatStep(step)}
         </SceneText>
       </View>

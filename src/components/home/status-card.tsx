@@ -9,11 +9,10 @@ import { ConditionBand } from '@/components/ui/condition-band';
 import { MetricGrid } from '@/components/ui/metric-grid';
 import { Separator } from '@/components/ui/separator';
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
-import type { AlertType } from '@/domain/alerts';
-import type { ForecastRun, ForecastStep } from '@/domain/forecast';
+import type { ForecastRun } from '@/domain/forecast';
 import type { SlipperyPeriod } from '@/domain/slippery-periods';
 import { getStepStatus } from '@/domain/step-status';
-import { getMeasurementVariable, type MeasurementField } from '@/domain/step-variables';
+import { getMeasurementVariable } from '@/domain/step-variables';
 import { useSettings } from '@/hooks/use-settings';
 import { useSelectedStep, useStepSelection } from '@/hooks/use-step-selection';
 import { useIsLargeText } from '@/hooks/use-theme';
@@ -24,16 +23,6 @@ import { DayHazardRow } from './day-hazard-row';
 import { fitHeadingVariant } from './heading-variant';
 
 const TEMPERATURE_FIELDS = ['surfaceTempC', 'airTempC'] as const;
-
-/** Returns the measurement that, after the temperatures, says most about the step. */
-function getKeyField(step: ForecastStep, alerts: readonly AlertType[]): MeasurementField {
-  if (alerts.includes('gust')) return step.gustMs === null ? 'windMs' : 'gustMs';
-  if (alerts.includes('lowVisibility')) return 'visibilityM';
-  if (alerts.includes('surfaceWater')) return 'surfaceWaterMm';
-  return step.surfaceState === 'snow' || alerts.includes('newSnow')
-    ? 'newSnowCm'
-    : 'surfaceWaterMm';
-}
 
 /** Says whether the selected step is slippery, from when, until when, and why. */
 export function StatusCard({
@@ -52,10 +41,10 @@ export function StatusCard({
   const textWidth = (useContentWidth() - 2 * SPACING.md) / fontScale;
 
   const status = getStepStatus(context, periods, step);
-  const explanationVariant = airMinus ? 'value' : 'secondary';
-  const fields = airMinus
-    ? TEMPERATURE_FIELDS
-    : [...TEMPERATURE_FIELDS, getKeyField(step, status.alerts)];
+  // A large font scale already gives Air- its large text.
+  const isEnlarged = airMinus && !isLargeText;
+  const explanationVariant = isEnlarged ? 'value' : 'secondary';
+  const fields = airMinus ? TEMPERATURE_FIELDS : [...TEMPERATURE_FIELDS, status.keyField];
   const metrics = (
     <>
       <Separator />
@@ -65,8 +54,8 @@ export function StatusCard({
           value: formatValue(step, units),
         }))}
         maxColumnCount={fields.length}
-        minCellWidth={airMinus ? 130 : 92}
-        isLarge={airMinus}
+        minCellWidth={isEnlarged ? 130 : 92}
+        isLarge={isEnlarged}
       />
     </>
   );
@@ -79,6 +68,7 @@ export function StatusCard({
         title={status.title}
         detail={status.duration}
         hasAlert={status.alerts.length > 0}
+        isLarge={isEnlarged}
       />
       <View style={styles.headline}>
         <AppText role="heading" variant={fitHeadingVariant(status.headline, textWidth)}>

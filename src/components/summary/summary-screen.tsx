@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ForecastUnavailable } from '@/components/forecast/forecast-unavailable';
 import { FreshnessBanner } from '@/components/forecast/freshness-banner';
 import { SourceCredit } from '@/components/forecast/source-credit';
+import { SharePlaceButton } from '@/components/places/share-place-button';
 import { Screen, SheetHeader } from '@/components/ui/screen';
 import { getRemainingDays } from '@/domain/extremes';
 import type { ForecastRun } from '@/domain/forecast';
@@ -31,6 +32,7 @@ function RunSummary({ place, run }: { place: Place; run: ForecastRun }): ReactNo
       <IntervalCard run={run} />
       <ExtremesCard run={run} days={days} />
       <WindCard days={days} />
+      <SharePlaceButton place={place} run={run} />
       <SourceCredit run={run} />
     </>
   );
