@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 interface CrossFadeProps<Value> {
   /** Compared by identity. Null fades the layer out. */
@@ -23,6 +23,7 @@ export function CrossFade<Value>({
   opacity = 1,
   renderValue,
 }: CrossFadeProps<Value>): ReactNode {
+  const isMotionReduced = useReducedMotion();
   const [values, setValues] = useState<Record<Slot, Value | null>>({ lower: value, upper: null });
   const [currentSlot, setCurrentSlot] = useState<Slot>('lower');
 
@@ -43,7 +44,7 @@ export function CrossFade<Value>({
           {
             opacity: isCurrent ? opacity : 0,
             transitionProperty: 'opacity',
-            transitionDuration: FADE_DURATION_MS,
+            transitionDuration: isMotionReduced ? 0 : FADE_DURATION_MS,
             // Fading in early and out late keeps two opaque layers opaque together.
             transitionTimingFunction: isCurrent ? 'ease-out' : 'ease-in',
           },

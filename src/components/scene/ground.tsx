@@ -4,7 +4,9 @@ import { SCENE_FRAMES } from '@/constants/scene-geometry';
 import { isGlossySurface } from '@/constants/scene-surfaces';
 import type { SceneLayers } from '@/domain/scene';
 
+import { CrossFade } from './cross-fade';
 import { ImageLayer } from './image-layer';
+import { RoadSurface } from './road-surface';
 import type { Size } from './stage';
 
 const DIFFUSE_SPECULAR_OPACITY = 0.75;
@@ -18,7 +20,10 @@ export function Ground({ scene, size }: { scene: SceneLayers; size: Size }): Rea
         frame={SCENE_FRAMES.landscape}
         size={size}
       />
-      <ImageLayer imageKey={`road/${surface}`} frame={SCENE_FRAMES.road} size={size} />
+      <CrossFade
+        value={surface}
+        renderValue={(value) => <RoadSurface surface={value} size={size} />}
+      />
       <ImageLayer
         imageKey={fogDensity > 0 ? 'lighting/haze' : null}
         opacity={fogDensity}
