@@ -69,3 +69,8 @@ textarea {
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #fff !important;
 }
+
+/* Gesture Handler's web build sets touch-action to none, which stops a finger from scrolling. */
+div[style*='touch-action: none'] {
+  touch-action: pan-y !important;
+}

@@ -74,6 +74,7 @@ export function Icon({ name, size = 20, color }: IconProps): ReactNode {
   return (
     <SymbolView
       aria-hidden
+      accessibilityElementsHidden
       name={{ ios: sfSymbol, android: materialSymbol, web: materialSymbol }}
       size={size}
       tintColor={color ?? colors.text}
