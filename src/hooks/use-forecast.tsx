@@ -5,8 +5,9 @@ import type { ForecastRun } from '@/domain/forecast';
 import type { Place } from '@/domain/place';
 import { getSelectedPlace } from '@/domain/place-selection';
 import { isRunExpired } from '@/domain/steps';
+import { refreshCurrentPlace } from '@/services/current-place';
 import { createForecastQuery, getForecastQueryKey } from '@/services/forecast-queries';
-import { locateAtLaunch, locatePhone } from '@/services/place-loading';
+import { locateAtLaunch } from '@/services/place-loading';
 import type { RunVariant } from '@/services/storage/run-cache';
 
 import { useNow } from './use-now';
@@ -58,9 +59,7 @@ export function ForecastProvider({ children }: PropsWithChildren): ReactNode {
 
   async function refreshForecast(): Promise<void> {
     if (!place) return;
-    if (place.isCurrent && services.location.getState().status !== 'locating') {
-      void locatePhone(services, { canPrompt: false });
-    }
+    if (place.isCurrent) refreshCurrentPlace(services);
     await services.queryClient.invalidateQueries({ queryKey: getForecastQueryKey(place) });
   }
 
