@@ -13,7 +13,7 @@ import (
 
 const (
 	// maxCachedWeatherCount bounds the decoded responses in memory, at 125 kB each. The others are read from the store.
-	maxCachedWeatherCount   = 1200
+	maxCachedWeatherCount   = 1024
 	maxCachedElevationCount = 50_000
 	// maxResponseAge is the forecast horizon: an older response covers no step.
 	maxResponseAge = 16 * 24 * time.Hour

@@ -67,6 +67,7 @@ func NewServer(handlers Handlers, options Options) *fiber.App {
 		}))
 	}
 	server.Use(setRequestContext, newRequestLimiter(options.RateLimitPerMinute, options.Now), requireJSONBody, compress.New())
+	server.Use("/forecast", newGzipCache())
 
 	// The last middleware runs first, so a 401 takes precedence over a 422.
 	middlewares := []oapi.StrictMiddlewareFunc{newValidationMiddleware(), handlers.authenticate}
