@@ -42,6 +42,9 @@ linters:
       require-specific: true
   exclusions:
     presets: [std-error-handling]
+    rules:
+      # Tests and benchmarks use seeded random numbers and start their own processes.
+      - { path: '_test\.go$|^cmd/bench/', linters: [gosec] }
 issues:
   max-issues-per-linter: 0
   max-same-issues: 0

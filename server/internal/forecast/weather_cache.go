@@ -17,7 +17,9 @@ const (
 	maxCachedElevationCount = 50_000
 	// maxResponseAge is the forecast horizon: an older response covers no step.
 	maxResponseAge = 16 * 24 * time.Hour
-	saveTimeout    = 2 * time.Second
+	// responseRetention bounds the store's size. It spans a provider outage over a weekend.
+	responseRetention = 3 * 24 * time.Hour
+	saveTimeout       = 2 * time.Second
 )
 
 // Provider is the upstream source of weather and elevation. Its calls end within their own timeout.
@@ -92,9 +94,9 @@ func (c *WeatherCache) GetElevation(ctx context.Context, position geo.Position, 
 		func(ctx context.Context) (*float64, error) { return c.elevations.Get(ctx, position, loader) })
 }
 
-// DeleteExpiredResponses deletes the stored responses that no longer cover any step.
+// DeleteExpiredResponses deletes the stored responses that are older than responseRetention.
 func (c *WeatherCache) DeleteExpiredResponses(ctx context.Context) error {
-	return c.options.Store.DeleteResponses(ctx, c.options.Now().Add(-maxResponseAge))
+	return c.options.Store.DeleteResponses(ctx, c.options.Now().Add(-responseRetention))
 }
 
 // findLatest returns the newest known weather for key, or nil. Another replica may have stored it.

@@ -173,12 +173,12 @@ func TestResponseBeyondTheHorizonIsNotServed(t *testing.T) {
 	assert.Equal(t, http.StatusServiceUnavailable, server.Get(t, "/forecast?"+osloQuery).Status)
 }
 
-func TestOnlyResponsesBeyondTheHorizonAreDeleted(t *testing.T) {
+func TestOnlyResponsesOlderThanThreeDaysAreDeleted(t *testing.T) {
 	t.Parallel()
 	clock := newClock()
 	options := newCacheOptions(t, openmeteotest.Start(t), clock)
-	expired := forecast.Response{Key: forecast.Key{LatHundredths: 1}, FetchedAt: clock.Now().Add(-17 * day), Body: []byte("{}")}
-	usable := forecast.Response{FetchedAt: clock.Now().Add(-15 * day), Body: []byte("{}")}
+	expired := forecast.Response{Key: forecast.Key{LatHundredths: 1}, FetchedAt: clock.Now().Add(-3*day - time.Second), Body: []byte("{}")}
+	usable := forecast.Response{FetchedAt: clock.Now().Add(-3 * day), Body: []byte("{}")}
 	require.NoError(t, options.Store.SaveResponse(t.Context(), expired))
 	require.NoError(t, options.Store.SaveResponse(t.Context(), usable))
 
