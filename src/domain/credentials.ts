@@ -34,7 +34,8 @@ export function extractCode(text: string): string {
   return code.replaceAll(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
-/** "42 s" up to a minute, then whole minutes rounded up. */
+/** "42 seconds" up to a minute, then whole minutes rounded up. */
 export function formatWaitTime(seconds: number): string {
-  return seconds <= 60 ? `${seconds} s` : `${Math.ceil(seconds / 60)} min`;
+  if (seconds > 60) return `${Math.ceil(seconds / 60)} minutes`;
+  return seconds === 1 ? '1 second' : `${seconds} seconds`;
 }

@@ -49,17 +49,15 @@ export function getObservedLabel(state: ObservedState): string {
   return state === 'ice' ? 'Ice' : ROAD_CONDITION_LABELS[state];
 }
 
-/** "Road −3.0 °C · Snow 12 cm", or an empty string without measurements. */
+/** Returns a text for each measurement that was taken: "Road −3.0 °C", "Snow 12 cm". */
 export function describeMeasurements(
   { surfaceTempC, snowDepthCm }: ObservationValues,
   units: UnitSystem,
-): string {
+): string[] {
   return [
     surfaceTempC !== null && `Road ${formatQuantity('temperature', surfaceTempC, units)}`,
     snowDepthCm !== null && `Snow ${formatQuantity('snow', snowDepthCm, units)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter((text) => text !== false);
 }
 
 /** Returns the nearest of `places` whose forecast an observation at `position` corrects. */
@@ -68,7 +66,7 @@ export function findAffectedPlace(position: Position, places: readonly Place[]):
   return nearest && getDistanceKm(nearest, position) < OBSERVATION_RADIUS_KM ? nearest : null;
 }
 
-/** "Dombås", "2.1 km from Dombås", or coordinates if none of `places` is near. */
+/** "Dombås", "Dombås, 2.1 km away", or coordinates if none of `places` is near. */
 export function describePosition(
   position: Position,
   places: readonly Place[],
@@ -76,10 +74,9 @@ export function describePosition(
 ): string {
   const place = findAffectedPlace(position, places);
   if (!place) return formatPosition(position);
-  const distanceKm = getDistanceKm(place, position);
-  return distanceKm <= SAME_PLACE_DISTANCE_KM
+  return getDistanceKm(place, position) <= SAME_PLACE_DISTANCE_KM
     ? place.name
-    : `${formatQuantity('distance', distanceKm, units)} from ${place.name}`;
+    : `${place.name}, ${describeDistance(position, place, units)}`;
 }
 
 /** "Fri 8 Jan · 14:00", followed by the zone where it differs from the phone's. */

@@ -62,6 +62,8 @@ export function subscribeToLiveUpdates({
     socket.addEventListener('message', recordChange);
     socket.addEventListener('close', () => {
       if (isStopped) return;
+      // On a network that blocks WebSockets, stale data is still refreshed once.
+      if (retryCount === 0 && openedMs === Infinity && isDataStale()) recordChange();
       if (Date.now() - openedMs >= STABLE_CONNECTION_MS) retryCount = 0;
       const delayMs = addJitter(getBackoffDelayMs(RECONNECT_BACKOFF, retryCount));
       retryCount += 1;

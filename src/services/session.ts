@@ -65,6 +65,7 @@ export async function loadSessionStore(
   if (storedToken !== null && !account.getState().user) await deleteToken();
 
   const store = createStore(createSessionState(account.getState(), storedToken));
+  let lastWrittenToken = storedToken;
 
   function updateAccount(update: (state: Account) => Account): void {
     void account.updateState(update);
@@ -75,6 +76,7 @@ export async function loadSessionStore(
     getState: store.getState,
     subscribe: store.subscribe,
     startSession: async ({ token, user }) => {
+      lastWrittenToken = token;
       await secureStore.setItemAsync(TOKEN_KEY, token);
       const isUserSaved = await account.updateState(() => ({ user }));
       // The next launch would otherwise pair this token with the previous user.
@@ -84,7 +86,8 @@ export async function loadSessionStore(
     expireSession: (token) => {
       if (store.getState().token !== token) return;
       store.updateState(({ user }) => createSessionState({ user }, null));
-      void deleteToken();
+      // A sign-in in progress has already replaced the stored token.
+      if (lastWrittenToken === token) void deleteToken();
     },
     endSession: async () => {
       store.updateState(() => SIGNED_OUT);

@@ -44,7 +44,7 @@ export function AccountSection(): ReactNode {
   async function confirmDeletion(activeSession: ActiveSession): Promise<void> {
     const isConfirmed = await services.adapters.confirmAction({
       title: 'Delete your account?',
-      message: `This permanently deletes ${activeSession.user.email} with all its observations and synced places.`,
+      message: `This permanently deletes ${activeSession.user.email} with its observations and synced places. Places that you added on this phone stay on it.`,
       confirmLabel: 'Delete account',
     });
     if (isConfirmed) deletion.mutate(activeSession);

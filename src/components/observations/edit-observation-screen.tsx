@@ -57,6 +57,8 @@ function EditForm({ original }: { original: OwnObservation }): ReactNode {
     if (result.status === 'rejected') {
       showRejection(form, result.rejection);
     } else if (result.status === 'signedOut') {
+      // The change is queued and is sent after sign-in, so the form has nothing left to discard.
+      form.reset(form.getValues());
       openSignIn();
     } else {
       setIsClosing(true);

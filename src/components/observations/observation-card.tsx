@@ -51,7 +51,13 @@ export function ObservationCard({ values, title, children }: ObservationCardProp
               <AppText variant="caption" color="secondaryText">
                 {formatObservedTime(observedMs, time)}
               </AppText>
-              {measurements ? <AppText variant="secondaryStrong">{measurements}</AppText> : null}
+              <View style={styles.measurements}>
+                {measurements.map((measurement) => (
+                  <AppText key={measurement} variant="secondaryStrong">
+                    {measurement}
+                  </AppText>
+                ))}
+              </View>
             </View>
           </View>
           {values.note ? <AppText variant="secondary">“{values.note}”</AppText> : null}
@@ -66,5 +72,6 @@ const styles = StyleSheet.create({
   body: { gap: SPACING.sm, padding: SPACING.md },
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   picture: { borderRadius: RADIUS.chip, height: 60, width: 60 },
+  measurements: { columnGap: SPACING.md, flexDirection: 'row', flexWrap: 'wrap' },
   texts: { flex: 1, gap: SPACING.xxs },
 });

@@ -14,7 +14,6 @@ import { useForecast } from '@/hooks/use-forecast';
 import { useScreenInsets, useScreenScrollProps, type ScreenKind } from '@/hooks/use-screen-layout';
 import { useColors, useIsLargeText } from '@/hooks/use-theme';
 
-import { DistanceWarning } from './distance-warning';
 import { FieldError } from './field-error';
 import { openPositionPicker } from './observation-position-screen';
 import { OptionalFields } from './optional-fields';
@@ -27,6 +26,8 @@ interface ObservationFormProps {
   control: ObservationControl;
   /** The title and notices above the tiles. */
   header?: ReactNode;
+  /** Links below the fields. */
+  footer?: ReactNode;
   submitLabel: string;
   isSending: boolean;
   onSubmit: () => void;
@@ -37,6 +38,7 @@ export function ObservationForm({
   kind,
   control,
   header,
+  footer,
   submitLabel,
   isSending,
   onSubmit,
@@ -84,9 +86,6 @@ export function ObservationForm({
         {errors.root?.message ? (
           <Banner tone="error" icon="error" message={errors.root.message} />
         ) : null}
-        {place && !chosenPosition && (
-          <DistanceWarning place={place} onChangePosition={setPosition} />
-        )}
         <SurfaceTiles value={surfaceState} onChange={setSurfaceState} />
         <FieldError message={errors.surfaceState?.message} />
         <FieldError message={errors.position && `Position: ${errors.position.message ?? ''}`} />
@@ -103,10 +102,11 @@ export function ObservationForm({
         </ListGroup>
         <OptionalFields control={control} />
         {isLargeText && sharingNote}
+        {footer}
       </ScrollView>
       <View
         style={[
-          styles.footer,
+          styles.submitBar,
           { borderColor: colors.separator, paddingBottom: insets.bottom + SPACING.sm },
         ]}
       >
@@ -127,7 +127,7 @@ export function ObservationForm({
 const styles = StyleSheet.create({
   locked: { opacity: 0.6, pointerEvents: 'none' },
   content: { gap: SPACING.md, paddingBottom: SPACING.lg },
-  footer: {
+  submitBar: {
     alignItems: 'center',
     borderTopWidth: 1,
     gap: 6,

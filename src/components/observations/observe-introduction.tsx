@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,14 +6,14 @@ import { RoadThumbnail } from '@/components/scene/road-thumbnail';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ListGroup } from '@/components/ui/list-group';
-import { ListRow } from '@/components/ui/list-row';
 import { Screen, TabHeader } from '@/components/ui/screen';
 import { OUTLINE_WIDTH, SPACING } from '@/constants/theme';
 import { OBSERVATION_RADIUS_KM } from '@/domain/observation';
 import { useSettings } from '@/hooks/use-settings';
 import { useColors } from '@/hooks/use-theme';
 import { formatQuantity } from '@/utils/units';
+
+import { NearbyReportsLink } from './nearby-reports-link';
 
 const PICTURED_CONDITIONS = ['wet', 'snow', 'blackIce'] as const;
 
@@ -42,14 +41,7 @@ export function ObserveIntroduction(): ReactNode {
           <Button variant="primary" label="Sign in" style={styles.button} onPress={openSignIn} />
         </View>
       </Card>
-      <ListGroup>
-        <ListRow
-          icon="observers"
-          title="Nearby reports"
-          subtitle="What others have seen. No account needed."
-          onPress={() => router.push('/nearby-reports')}
-        />
-      </ListGroup>
+      <NearbyReportsLink />
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SignedOutBanner } from '@/components/account/signed-out-banner';
 import { Banner } from '@/components/ui/banner';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { TabHeader } from '@/components/ui/screen';
+import { SPACING } from '@/constants/theme';
 import { EMPTY_OBSERVATION_INPUT } from '@/domain/observation-form';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useNow } from '@/hooks/use-now';
@@ -12,6 +14,8 @@ import { useServices } from '@/hooks/use-services';
 import { useSession } from '@/hooks/use-session';
 import { locatePhone } from '@/services/place-loading';
 
+import { DistanceWarning } from './distance-warning';
+import { NearbyReportsLink } from './nearby-reports-link';
 import { ObservationForm } from './observation-form';
 import { ObserveIntroduction } from './observe-introduction';
 import { QueueBanner } from './queue-banner';
@@ -45,18 +49,13 @@ function NewObservationForm({ userId }: { userId: string }): ReactNode {
       submitLabel="Submit"
       isSending={isSending}
       onSubmit={submitForm}
+      footer={<NearbyReportsLink />}
       header={
         <>
           <TabHeader title="Observe">
-            <IconButton
-              icon="observers"
-              label="Nearby reports"
-              onPress={() => router.push('/nearby-reports')}
-            />
             <Button
-              icon="list"
-              label="Mine"
-              aria-label="My observations"
+              label="My observations"
+              style={styles.listButton}
               onPress={() => router.push('/my-observations')}
             />
           </TabHeader>
@@ -65,6 +64,7 @@ function NewObservationForm({ userId }: { userId: string }): ReactNode {
             <Banner tone="info" icon="check" message="You’re signed in. Now submit your report." />
           )}
           <QueueBanner onSent={(entry) => showResult(entry.values)} />
+          <DistanceWarning control={form.control} />
         </>
       }
     />
@@ -75,3 +75,5 @@ export function ObserveScreen(): ReactNode {
   const { user } = useSession();
   return user ? <NewObservationForm key={user.id} userId={user.id} /> : <ObserveIntroduction />;
 }
+
+const styles = StyleSheet.create({ listButton: { paddingHorizontal: SPACING.md } });

@@ -5,7 +5,14 @@ import { Banner } from '@/components/ui/banner';
 import { describeEntryCount, type QueueEntry } from '@/domain/queued-observations';
 import { useQueueEntries } from '@/hooks/use-own-observations';
 import { useServices, useStore } from '@/hooks/use-services';
-import { describeError, hasStatus } from '@/services/api/api-error';
+import { ApiError, describeError, hasStatus } from '@/services/api/api-error';
+
+function describeDelay(error: unknown, entryCount: string): string {
+  // Being offline is routine on the road, so that message stays short and leaves room for the form.
+  if (error instanceof ApiError && error.kind === 'network') return `${entryCount} saved offline`;
+  const reason = hasStatus(error, 429) ? 'Too many reports in a short time.' : describeError(error);
+  return `${reason} ${entryCount} will be sent automatically.`;
+}
 
 interface QueueBannerProps {
   /** Called with the newest waiting entry if the user's retry has sent it. */
@@ -26,12 +33,11 @@ export function QueueBanner({ onSent }: QueueBannerProps): ReactNode {
   const newest = waiting.at(-1);
   if (!newest || !error) return null;
 
-  const reason = hasStatus(error, 429) ? 'Too many reports in a short time.' : describeError(error);
   return (
     <Banner
       tone="warning"
       icon="clock"
-      message={`${reason} ${describeEntryCount(waiting)} will be sent automatically.`}
+      message={describeDelay(error, describeEntryCount(waiting))}
       action={{ label: 'Retry', isBusy: isPending, onPress: () => mutate(newest) }}
     />
   );

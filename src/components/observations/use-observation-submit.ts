@@ -36,24 +36,26 @@ interface ObservationSubmit {
 function useHeldEntry(form: ObservationFormHandle): [string | null, (id: string | null) => void] {
   const { observationQueue } = useServices();
   const isFormOpen = FORM_PATHS.has(usePathname());
-  const [heldId, setHeldId] = useState<string | null>(null);
-  if (heldId !== null && !isFormOpen) setHeldId(null);
+  const [held, setHeld] = useState<{ id: string; serializedInput: string } | null>(null);
+  if (held && !isFormOpen) setHeld(null);
 
-  const { getValues, reset } = form;
+  const serializeInput = (): string => JSON.stringify(form.getValues());
   const clearAbandonedForm = useEffectEvent((submittedInput: string) => {
-    if (!isFormOpen && JSON.stringify(getValues()) === submittedInput) reset();
+    if (!isFormOpen && serializeInput() === submittedInput) form.reset();
   });
   useEffect(() => {
-    if (heldId === null) return;
-    const submittedInput = JSON.stringify(getValues());
-    const releaseEntry = observationQueue.holdEntry(heldId);
+    if (!held) return;
+    const releaseEntry = observationQueue.holdEntry(held.id);
     return () => {
       releaseEntry();
-      clearAbandonedForm(submittedInput);
+      clearAbandonedForm(held.serializedInput);
     };
-  }, [heldId, observationQueue, getValues]);
+  }, [held, observationQueue]);
 
-  return [heldId, setHeldId];
+  function setHeldId(id: string | null): void {
+    setHeld(id === null ? null : { id, serializedInput: serializeInput() });
+  }
+  return [held?.id ?? null, setHeldId];
 }
 
 export function useObservationSubmit(

@@ -1,0 +1,13 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates } from './launch-app';
+
+export async function typeText(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+export async function pressRadio(name: string): Promise<void> {
+  await fireEvent.press(screen.getByRole('radio', { name }));
+  await flushUpdates();
+}
