@@ -4,7 +4,6 @@ import type { Position } from '../../dev/services/open-meteo/geography.ts';
 import { createAccount, readCode, type Schemas } from './api.ts';
 import { openHome, pressButton } from './home.ts';
 
-// eslint-disable-next-line sonarjs/no-hardcoded-passwords -- It belongs to throw-away test accounts.
 export const TEST_PASSWORD = 'gritty winter road';
 
 export async function selectTab(page: Page, name: string): Promise<void> {

@@ -95,15 +95,6 @@ function createMeasurementSchema(
   return schema.transform((value) => (value === prefilledValue ? original[name] : value));
 }
 
-function requireValue<Value>(
-  value: Value | null,
-  context: z.RefinementCtx,
-  message: string,
-): Value {
-  if (value === null) context.addIssue(message);
-  return value ?? z.NEVER;
-}
-
 export function createObservationSchema(
   schemaContext: SchemaContext,
 ): z.ZodType<ObservationValues, ObservationInput> {
@@ -112,13 +103,12 @@ export function createObservationSchema(
       surfaceState: z
         .enum(OBSERVED_STATES)
         .nullable()
-        .transform((state, context) => requireValue(state, context, 'Choose how the road is.')),
+        .pipe(z.enum(OBSERVED_STATES, 'Choose how the road is.')),
       position: z
         .object({ name: z.string(), lat: z.number(), lon: z.number() })
         .nullable()
-        .transform((position, context) =>
-          requireValue(position ?? schemaContext.viewedPlace, context, 'Choose where the road is.'),
-        ),
+        .transform((position) => position ?? schemaContext.viewedPlace)
+        .pipe(z.object({ lat: z.number(), lon: z.number() }, 'Choose where the road is.')),
       observedAt: z
         .string()
         .nullable()

@@ -17,7 +17,6 @@ const STABLE_CONNECTION_MS = 10 * SECOND_MS;
 
 /** Spreads the reconnections that follow a server restart. */
 function addJitter(delayMs: number): number {
-  // eslint-disable-next-line sonarjs/pseudo-random -- The value is not security-sensitive.
   return delayMs * (0.5 + Math.random() / 2);
 }
 

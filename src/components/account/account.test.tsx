@@ -133,7 +133,7 @@ describe('a signed-in user', () => {
       status: token === TEST_TOKEN ? 403 : 204,
     }));
     await launchSettings();
-    await pressButton('Set a password');
+    await pressButton(/Set a password/);
     await typeText('New password', PASSPHRASE);
     await pressButton('Save password');
 
@@ -150,7 +150,7 @@ describe('a signed-in user', () => {
     await launchSettings();
     await setConnected(false);
 
-    await pressButton('Sign out');
+    await pressButton(/Sign out/);
     expect(secureItems.size).toBe(0);
 
     fakeApi.requests = [];
@@ -163,7 +163,7 @@ describe('a signed-in user', () => {
     seedUnsentReport();
     const { adapters } = await launchSettings();
 
-    await pressButton('Sign out');
+    await pressButton(/Sign out/);
 
     expect(jest.mocked(adapters.confirmAction).mock.calls[0]?.[0].message).toMatch(
       /^1 report will wait/,
@@ -175,7 +175,7 @@ describe('a signed-in user', () => {
     seedUnsentReport();
     await launchSettings();
 
-    await pressButton('Delete account');
+    await pressButton(/Delete account/);
 
     expect([...storedItems.values()].join(' ')).not.toContain(TEST_USER.id);
     expect(secureItems.size).toBe(0);
@@ -185,7 +185,7 @@ describe('a signed-in user', () => {
     fakeApi.setHandler('DELETE /account', () => ({ status: 503 }));
     await launchSettings();
 
-    await pressButton('Delete account');
+    await pressButton(/Delete account/);
 
     expect(screen.getByText(/^Couldn’t delete your account/)).toBeOnTheScreen();
     expect(secureItems.get('session.token')).toBe(TEST_TOKEN);

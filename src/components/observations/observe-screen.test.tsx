@@ -196,7 +196,7 @@ test('a report for another saved place opens that forecast without Summary', asy
   const app = await launchObserve();
 
   await pressButton('Position: Dombås');
-  await pressButton(/^Depot/);
+  await pressButton(/Depot/);
   await submitSurface('Ice');
 
   expect(listServerObservations()).toMatchObject([LILLEHAMMER]);
