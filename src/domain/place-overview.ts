@@ -36,7 +36,7 @@ function getWorstHazard(hazards: readonly Hazard[]): Hazard | undefined {
   return greatest(hazards, (hazard) => getSeverity(hazard.condition));
 }
 
-export function getPlaceOverview(run: ForecastRun, nowMs: number): PlaceOverview {
+function computePlaceOverview(run: ForecastRun, nowMs: number): PlaceOverview {
   const runStartMs = getStepStartMs(getStep(run, 0));
   const startMs =
     runStartMs + Math.floor((nowMs - runStartMs) / STEP_DURATION_MS) * STEP_DURATION_MS;
@@ -64,6 +64,17 @@ export function getPlaceOverview(run: ForecastRun, nowMs: number): PlaceOverview
     roadLowC: min(steps, (step) => step.surfaceTempMinC) ?? null,
     missingFromMs,
   };
+}
+
+const overviewCache = new WeakMap<ForecastRun, { nowMs: number; overview: PlaceOverview }>();
+
+/** Cached for each run, because the whole list is sorted again whenever one run arrives. */
+export function getPlaceOverview(run: ForecastRun, nowMs: number): PlaceOverview {
+  const cached = overviewCache.get(run);
+  if (cached?.nowMs === nowMs) return cached.overview;
+  const overview = computePlaceOverview(run, nowMs);
+  overviewCache.set(run, { nowMs, overview });
+  return overview;
 }
 
 interface SortKey {

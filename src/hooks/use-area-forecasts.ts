@@ -66,11 +66,13 @@ export function useAreaForecasts(targets: readonly ForecastTarget[]): AreaForeca
   useEffect(() => {
     if (!isFocused) return;
     const controller = new AbortController();
-    void startLoading(controller.signal);
+    // The timer lets the screen draw the runs in memory before the requests start.
+    const timer = setTimeout(() => void startLoading(controller.signal));
     const subscription = addNetworkStateListener(({ isConnected }) => {
       if (isConnected) void startLoading(controller.signal);
     });
     return () => {
+      clearTimeout(timer);
       controller.abort();
       subscription.remove();
     };

@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 
 import { LazyTab } from '@/components/app/lazy-tab';
 import { PlacesScreen } from '@/components/places/places-screen';
+import { RunPreloader } from '@/components/places/run-preloader';
 
 export default function PlacesRoute(): ReactNode {
   return (
-    <LazyTab>
-      <PlacesScreen />
-    </LazyTab>
+    <>
+      <RunPreloader />
+      <LazyTab>
+        <PlacesScreen />
+      </LazyTab>
+    </>
   );
 }

@@ -26,8 +26,8 @@ import { useOverviewEntries } from './use-overview-entries';
 import { usePlaceDeletion } from './use-place-deletion';
 import { useShareText } from './use-share-text';
 
-/** The axis and the rows that fit the tallest phone. */
-const INITIAL_CELL_COUNT = 8;
+/** The axis and the six rows that fit a tall phone. */
+const INITIAL_CELL_COUNT = 7;
 
 export function PlacesScreen(): ReactNode {
   const services = useServices();
@@ -65,6 +65,7 @@ export function PlacesScreen(): ReactNode {
         sections={showsOverview && placeCount > 0 ? [{ data: entries }] : []}
         keyExtractor={(entry) => entry.place.id}
         initialNumToRender={INITIAL_CELL_COUNT}
+        maxToRenderPerBatch={4}
         windowSize={7}
         stickySectionHeadersEnabled
         // Android drops the focus of a text field whose cell is clipped.
