@@ -27,7 +27,7 @@ test('acceptance 12: confirming a pin loads that place and saves it', async ({ p
   await page.getByTestId('map').tap({ position: { x: 260, y: 345 } });
   const pinName = page.getByTestId('pin-name');
   await expect(pinName).not.toHaveText(/Drop a pin|Finding/);
-  const name = await pinName.innerText();
+  const name = (await pinName.textContent()) ?? '';
   const forecastRequest = page.waitForRequest('**/api/forecast*');
 
   await pressButton(page, 'Save place');

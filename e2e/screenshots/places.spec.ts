@@ -98,6 +98,8 @@ test('places for a road crew across time zones', async ({ page }) => {
   await page.getByRole('tab', { name: 'Places' }).click();
   await waitForOverview(page);
   await captureScreen(page, 'places-road-crew');
+  await page.getByRole('link', { name: /Open-Meteo/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'places-footer');
 });
 
 test('places at the limit', async ({ page }) => {
@@ -118,6 +120,7 @@ test('map', async ({ page }) => {
   await pressButton(page, 'Zoom in');
   await captureScreen(page, 'map');
   await page.getByTestId('map').tap({ position: { x: 100, y: 300 } });
+  await expect(page.getByTestId('map-pin')).toBeVisible();
   await captureScreen(page, 'map-pin');
   await pressButton(page, 'Coordinates');
   await page.getByLabel('Latitude', { exact: true }).fill('91');
@@ -136,4 +139,12 @@ test('map that does not load', async ({ page }) => {
   await captureScreen(page, 'map-loading');
   await expect(page.getByText(/Couldn’t load the map/)).toBeVisible();
   await captureScreen(page, 'map-failed');
+});
+
+test('place picker', async ({ page }) => {
+  await seedPlaces(page, SITES);
+  await openApp(page, null, '/trip-stop');
+  await pressButton(page, 'Current position');
+  await expect(page.getByText('Location is off for Rimeline.')).toBeVisible();
+  await captureScreen(page, 'place-picker');
 });

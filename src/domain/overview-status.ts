@@ -49,6 +49,16 @@ function describeDuration(context: WordingContext, overview: PlaceOverview): str
   return laterPeriod ? `${duration}, again ${formatTime(context, laterPeriod.startMs)}` : duration;
 }
 
+/** Also says when the road clears, if it is slippery now and clears before `hazard`. */
+function describeWorseHazard(context: WordingContext, hazard: Hazard): string {
+  const { run, nowMs } = context;
+  const [period] = filterPeriodsBetween(getSlipperyPeriods(run), nowMs, nowMs + 1);
+  const start = lowerFirstLetter(describeHazardStart(context, hazard));
+  return period?.isEndKnown && period.endMs < hazard.startMs
+    ? `Until ${formatTime(context, period.endMs)}, then ${start}`
+    : `Then ${start}`;
+}
+
 function describeMissingData(context: WordingContext, missingFromMs: number): string {
   return missingFromMs <= context.nowMs
     ? 'No forecast for right now'
@@ -91,7 +101,7 @@ export function getOverviewStatus(
       kind: 'hazard',
       headline: describeHazardStart(context, nextHazard),
       detail: worseHazard
-        ? `Then ${lowerFirstLetter(describeHazardStart(context, worseHazard))}`
+        ? describeWorseHazard(context, worseHazard)
         : describeDuration(context, overview),
       missingDataNote,
     };

@@ -66,6 +66,16 @@ describe('status on Friday at 14:00', () => {
         createHazardPeriod(17, 18),
       ],
     ],
+    [
+      'Frost now',
+      'Until 18:00, then black ice from Sat 03:00',
+      [createHazardPeriod(2, 6, FROST), createHazardPeriod(9, 10)],
+    ],
+    [
+      'Frost now',
+      'Then black ice from 18:00',
+      [createHazardPeriod(2, 6, FROST), createHazardPeriod(6, 10)],
+    ],
     ['Snow now', 'Slippery to the end of the forecast', [createHazardPeriod(0, 128, SNOW)]],
     [
       'No ice, frost or snow',

@@ -41,9 +41,10 @@ export function findPlaceAt(places: readonly Place[], position: Position): Place
 /** Numbers a name that is taken, so that two pins near one town can be told apart. */
 export function createUniqueName(places: readonly Place[], name: string): string {
   const takenNames = new Set(places.map((place) => place.name));
-  let uniqueName = name;
-  for (let suffix = 2; takenNames.has(uniqueName); suffix += 1) uniqueName = `${name} ${suffix}`;
-  return uniqueName;
+  if (!takenNames.has(name)) return name;
+  let suffix = 2;
+  while (takenNames.has(`${name} ${suffix}`)) suffix += 1;
+  return `${name} ${suffix}`;
 }
 
 /** Adds a new place or restores a deleted one. Either is uploaded unless the account has it. */

@@ -1,12 +1,8 @@
-import { randomBytes } from 'node:crypto';
-
 import { loadPlaceServices } from '@test/place-services';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { savePlace } from './place-editing';
 import type { PlaceServices } from './place-sync';
-
-vi.mock('expo-crypto', () => ({ getRandomBytes: randomBytes }));
 
 const DOMBAS = { name: 'Dombås', lat: 62.0755, lon: 9.1278 };
 

@@ -1,5 +1,3 @@
-import { randomBytes } from 'node:crypto';
-
 import { fakeApi, resetFakeApi } from '@test/fake-api';
 import { installFakePlacesApi, type FakePlacesApi } from '@test/fake-places-api';
 import { memoryStorage, storedItems } from '@test/memory-storage';
@@ -14,8 +12,6 @@ import {
   syncPlaces,
   type PlaceServices,
 } from './place-sync';
-
-vi.mock('expo-crypto', () => ({ getRandomBytes: randomBytes }));
 
 let services: PlaceServices;
 let server: FakePlacesApi;
@@ -52,6 +48,11 @@ async function signIn(userId?: string): Promise<void> {
 async function signOut(): Promise<undefined> {
   await services.session.endSession();
   await releaseAccountPlaces(services);
+}
+
+async function expireSession(): Promise<void> {
+  server.interceptResponse('GET', () => ({ status: 401 }));
+  await runSync();
 }
 
 function addPhonePlace(name: string, lon = nextLon++): string {
@@ -250,7 +251,7 @@ describe('with one place from the phone and one from the account', () => {
 
   test.each([
     ['a sign-out', signOut],
-    ['an expired session', () => services.session.expireSession('kari')],
+    ['an expired session', expireSession],
   ])('gives the next user none of the account’s places after %s', async (_, endSession) => {
     const deletedPlace = deletePlace(services, 'Oslo');
     await flushPromises();

@@ -2,7 +2,7 @@ import { fakeApi } from '@test/fake-api';
 import { setConnected } from '@test/fake-device';
 import { createPlace } from '@test/fixtures';
 import { advanceTime, flushUpdates, launchHome, navigateTo, pressButton } from '@test/launch-app';
-import { seedStoredState } from '@test/memory-storage';
+import { seedStoredState, storedItems } from '@test/memory-storage';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import type * as ReactNative from 'react-native';
 
@@ -146,4 +146,19 @@ test('refuses a pin at the limit of 50 places', async () => {
 
   expect(screen.getByText(/Not saved\. You’ve reached the limit of 50/)).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/map');
+});
+
+test('the picker yields a pin without saving it', async () => {
+  await launchHome();
+  await navigateTo('/trip');
+  await navigateTo('/trip-stop');
+  await pressButton('Choose on the map');
+  fakeApi.setHandler('GET /places/nearest', () => ({ body: { name: 'Hjerkinn', distanceKm: 1 } }));
+  await dropPin();
+
+  await pressButton('Use this spot');
+
+  expect(screen.getByText('Hjerkinn')).toBeOnTheScreen();
+  expect(screen.queryByTestId('map')).toBeNull();
+  expect(storedItems.has('saved-places')).toBe(false);
 });

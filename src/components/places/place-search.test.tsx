@@ -149,3 +149,12 @@ test('"Use my location" loads the current position', async () => {
   await pressButton('Close');
   expect(screen.getByTestId('place-name')).toHaveTextContent('Lillehammer');
 });
+
+test('the picker links to the system settings when location is denied', async () => {
+  await launchHome();
+  await navigateTo('/trip-stop');
+
+  await pressButton('Current position');
+
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});

@@ -32,7 +32,8 @@ function useListedPlaces(): Place[] {
   const selection = useStore(services.placeSelection);
   const { status } = useStore(services.location);
   const { currentPlace } = selection;
-  const isListed = status !== 'denied' || getSelectedPlace(selection, places) === currentPlace;
+  const isDenied = status === 'denied' || selection.wasLocationDenied;
+  const isListed = !isDenied || getSelectedPlace(selection, places) === currentPlace;
   return currentPlace && isListed ? [currentPlace, ...places] : places;
 }
 
