@@ -61,11 +61,17 @@ function PositionSources({
         <ListRow
           icon="location"
           title="Current position"
+          aria-label="Current position"
           aria-busy={isPending}
           trailing={isPending ? <ActivityIndicator color={colors.text} /> : undefined}
           onPress={selectPhonePosition}
         />
-        <ListRow icon="map" title="Choose on the map" onPress={onOpenMap} />
+        <ListRow
+          icon="map"
+          title="Choose on the map"
+          aria-label="Choose on the map"
+          onPress={onOpenMap}
+        />
       </ListGroup>
       {(isError || data === null) && <LocationBanner status={isError ? 'failed' : 'denied'} />}
     </>

@@ -101,7 +101,7 @@ test('finds a saved place offline, without its diacritics', async () => {
   await typeQuery('MJOSA PA');
 
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Mjøsa på tvers.*62\.0755° N/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Mjøsa på tvers' })).toBeOnTheScreen();
 });
 
 test('refuses a query over 100 characters without a request', async () => {

@@ -1,5 +1,5 @@
 import { fakeApi, type FakeResponse } from '@test/fake-api';
-import { setConnected, setLocationPermission } from '@test/fake-device';
+import { setConnected, setLocationPermission, setRegion, setWindow } from '@test/fake-device';
 import { installFakePlacesApi } from '@test/fake-places-api';
 import { BLACK_ICE_STEP, createHazardPeriod, createPlace, createRun, NOW_MS } from '@test/fixtures';
 import {
@@ -94,6 +94,18 @@ test('shows each next hazard and road low, earliest hazard first', async () => {
   expectRowText('Depot', /Frost from Sat 03:00.*Then black ice from Sun 03:00/);
   expectRowText('Moss', /No ice, frost or snow/);
   expect(screen.queryByText(/Treat by/)).toBeNull();
+});
+
+test('follows imperial units and a 12-hour clock at font scale 2 on a narrow phone', async () => {
+  setRegion('US', false);
+  setWindow({ width: 320, height: 568, fontScale: 2 });
+
+  await openOverview();
+
+  expectRowText('Bridge', /low 30\.2 °F.*Black ice from 9:00 PM/);
+  expect(screen.getByTestId('time-axis', { includeHiddenElements: true })).toHaveTextContent(
+    '12pSat12pSun',
+  );
 });
 
 test('shows treatment times with Road crew tools on', async () => {

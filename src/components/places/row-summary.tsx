@@ -18,12 +18,16 @@ import { formatQuantity, MISSING_VALUE } from '@/utils/units';
 
 const ICON_SIZE = 16;
 
-/** In a narrower window the full "road low" label leaves too little room for a name. */
 const MIN_WIDE_WIDTH = 360;
+
+/** A narrow window gets shorter labels, which leave room for the name and the hazard. */
+function useIsNarrow(): boolean {
+  return useWindowDimensions().width < MIN_WIDE_WIDTH;
+}
 
 function TitleLine({ place, roadLow }: { place: Place; roadLow: string }): ReactNode {
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_WIDE_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View style={[styles.titleLine, !isLargeText && styles.inline]}>
       <View style={[styles.inline, !isLargeText && styles.fill]}>
@@ -82,13 +86,14 @@ export function MissingRunSummary({
 }
 
 function AgeChip({ age }: { age: string }): ReactNode {
+  const isNarrow = useIsNarrow();
   const colors = useColors();
   return (
     <View style={[styles.age, { backgroundColor: colors.warningFill }]}>
-      <View role="img" aria-label="Updated">
-        <Icon name="clock" size={13} />
-      </View>
-      <AppText variant="caption">{age}</AppText>
+      {!isNarrow && <Icon name="clock" size={13} />}
+      <AppText variant="caption" aria-label={`Updated ${age}`}>
+        {age}
+      </AppText>
     </View>
   );
 }

@@ -25,6 +25,7 @@ export function SavedPlaceList({ query = '', onSelect }: SavedPlaceListProps): R
           key={id}
           icon="pin"
           title={name}
+          aria-label={name}
           subtitle={formatPosition({ lat, lon })}
           onPress={() => onSelect({ id, name, lat, lon })}
         />

@@ -4,34 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Separator } from '@/components/ui/separator';
 import { CONDITION_COLORS, SPACING } from '@/constants/theme';
-import { ROAD_CONDITION_LABELS, type RoadCondition } from '@/domain/road-condition';
+import { CONDITION_LEGEND } from '@/domain/condition-legend';
 
 import { CardSegment } from './card-segment';
-
-const LEGEND_CONDITIONS: RoadCondition[] = [
-  'dry',
-  'wet',
-  'frost',
-  'slush',
-  'snow',
-  'localIce',
-  'blackIce',
-  'unknown',
-];
-
-/** Moderate ice and black ice share a color. */
-const LEGEND_LABELS = { ...ROAD_CONDITION_LABELS, blackIce: 'Ice', unknown: 'No forecast' };
 
 export function StripLegend(): ReactNode {
   return (
     <CardSegment edge="bottom">
       <Separator />
       <View aria-hidden style={styles.legend}>
-        {LEGEND_CONDITIONS.map((condition) => (
+        {CONDITION_LEGEND.map(({ condition, label }) => (
           <View key={condition} style={styles.item}>
             <View style={[styles.swatch, { backgroundColor: CONDITION_COLORS[condition] }]} />
             <AppText variant="caption" color="secondaryText">
-              {LEGEND_LABELS[condition]}
+              {label}
             </AppText>
           </View>
         ))}
