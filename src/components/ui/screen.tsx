@@ -17,9 +17,17 @@ export function ScreenFrame({
 }: PropsWithChildren<{ kind: ScreenKind }>): ReactNode {
   const colors = useColors();
   const insets = useScreenInsets(kind);
+  const content = <KeyboardAvoider>{children}</KeyboardAvoider>;
+  // On iOS, react-native-screens subtracts the height of the native view that precedes a sheet's
+  // scroll view, as if it were a header. A full-size background view would leave a height of 0.
+  if (kind === 'sheet') return content;
   return (
-    <View style={[styles.frame, { backgroundColor: colors.page, paddingTop: insets.top }]}>
-      <KeyboardAvoider>{children}</KeyboardAvoider>
+    // Flattening would make the scroll view a sibling, which a tab's scroll to top does not find.
+    <View
+      collapsable={false}
+      style={[styles.frame, { backgroundColor: colors.page, paddingTop: insets.top }]}
+    >
+      {content}
     </View>
   );
 }
