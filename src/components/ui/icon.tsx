@@ -1,5 +1,6 @@
 import { SymbolView, type AndroidSymbol, type SFSymbol } from 'expo-symbols';
 import type { ReactNode } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { useColors } from '@/hooks/use-theme';
 
@@ -52,7 +53,7 @@ const SYMBOLS = {
   snow: ['snowflake', 'ac_unit'],
   sun: ['sun.max', 'light_mode'],
   swap: ['arrow.up.arrow.down', 'swap_vert'],
-  treatment: ['truck.box', 'local_shipping'],
+  treatment: ['box.truck', 'local_shipping'],
   trip: ['car', 'directions_car'],
   warm: ['thermometer.sun', 'device_thermostat'],
   wind: ['wind', 'air'],
@@ -71,12 +72,16 @@ interface IconProps {
 export function Icon({ name, size = 20, color }: IconProps): ReactNode {
   const colors = useColors();
   const [sfSymbol, materialSymbol] = SYMBOLS[name];
+  // Android draws the symbol as Text, which the font scale would enlarge beyond its frame.
+  const { fontScale } = useWindowDimensions();
+  const glyphSize = Platform.OS === 'android' ? size / fontScale : size;
   return (
     <SymbolView
       aria-hidden
       accessibilityElementsHidden
       name={{ ios: sfSymbol, android: materialSymbol, web: materialSymbol }}
-      size={size}
+      size={glyphSize}
+      style={{ alignItems: 'center', height: size, justifyContent: 'center', width: size }}
       tintColor={color ?? colors.text}
     />
   );
