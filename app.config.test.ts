@@ -9,14 +9,18 @@ function setBuildEnvironment(nodeEnv: string, apiUrl?: string): void {
 
 afterEach(() => vi.unstubAllEnvs());
 
-test.each([undefined, '', 'http://localhost:8080', 'api.example.com'])(
-  'a release build refuses the API address %j',
-  (apiUrl) => {
-    setBuildEnvironment('production', apiUrl);
+test.each([
+  undefined,
+  '',
+  'http://localhost:8080',
+  'api.example.com',
+  'https:api.example.com',
+  'https://api.example.com ',
+])('a release build refuses the API address %j', (apiUrl) => {
+  setBuildEnvironment('production', apiUrl);
 
-    expect(createConfig).toThrow('requires an https URL in EXPO_PUBLIC_API_URL');
-  },
-);
+  expect(createConfig).toThrow('requires an https URL in EXPO_PUBLIC_API_URL');
+});
 
 test('a release build accepts an https API address', () => {
   setBuildEnvironment('production', 'https://api.example.com');

@@ -6,7 +6,9 @@ const APPLICATION_ID = 'app.rimeline';
 /** Expo sets NODE_ENV to production when it bundles a release. */
 function validateReleaseApiUrl(): void {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
-  if (process.env.NODE_ENV === 'production' && URL.parse(apiUrl)?.protocol !== 'https:') {
+  // The app uses the text as it is, so forms that the URL parser would repair are invalid too.
+  const isValid = /^https:\/\/\S+$/.test(apiUrl) && URL.canParse(apiUrl);
+  if (process.env.NODE_ENV === 'production' && !isValid) {
     throw new Error(
       `A release build requires an https URL in EXPO_PUBLIC_API_URL; received "${apiUrl}".`,
     );
@@ -53,8 +55,9 @@ export default function createConfig(): ExpoConfig {
       ],
     },
     plugins: [
-      'expo-router',
-      'expo-localization',
+      ['expo-router', { sitemap: false }],
+      // A right-to-left layout would mirror the charts' labels and touch targets, but not their SVG.
+      ['expo-localization', { supportsRTL: false }],
       '@rnmapbox/maps',
       ['expo-secure-store', { faceIDPermission: false }],
       [
