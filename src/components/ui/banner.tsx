@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors, useIsLargeText } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -22,6 +23,9 @@ interface BannerProps {
 export function Banner({ tone, icon, message, action, onDismiss }: BannerProps): ReactNode {
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  const [initialMessage] = useState(message);
+  // A warning can include an age that changes each minute, so it is announced once.
+  useAnnouncement(tone === 'warning' ? initialMessage : message);
   const actionButton = action && <Button variant="link" {...action} />;
   return (
     <View
@@ -32,7 +36,7 @@ export function Banner({ tone, icon, message, action, onDismiss }: BannerProps):
     >
       <View style={styles.row}>
         <Icon name={icon} size={18} />
-        <AppText role="alert" aria-live="polite" variant="secondary" style={styles.message}>
+        <AppText role="alert" variant="secondary" style={styles.message}>
           {message}
         </AppText>
         {!isLargeText && actionButton}

@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 
 export function Spinner({ caption }: { caption: string }): ReactNode {
   const colors = useColors();
+  useAnnouncement(caption);
   return (
-    <View aria-busy aria-live="polite" style={styles.spinner}>
+    <View aria-busy style={styles.spinner}>
       <ActivityIndicator color={colors.text} />
       <AppText color="secondaryText" style={styles.caption}>
         {caption}

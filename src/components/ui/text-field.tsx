@@ -5,6 +5,7 @@ import { OUTLINE_WIDTH, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
+import { FieldError } from './field-error';
 
 export interface TextFieldProps extends ComponentProps<typeof TextInput> {
   label: string;
@@ -66,11 +67,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="errorText">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <AppText variant="caption" color="secondaryText">
           {hint}
