@@ -1,7 +1,9 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { HEADING_FONT } from '@/constants/theme';
+import { LightStatusBarContext } from '@/hooks/use-light-status-bar';
+import { useAppColorScheme } from '@/hooks/use-theme';
 
 const STACK_OPTIONS: NativeStackNavigationOptions = {
   headerBackButtonDisplayMode: 'minimal',
@@ -20,21 +22,29 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function RootStack(): ReactNode {
+  const colorScheme = useAppColorScheme();
+  // The app opens on Home's scene.
+  const [isStatusBarLight, setIsStatusBarLight] = useState(true);
+  // On iOS the native stack controls the status bar, so a StatusBar component has no effect.
+  const statusBarStyle = isStatusBarLight || colorScheme === 'dark' ? 'light' : 'dark';
+
   return (
-    <Stack screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Rimeline' }} />
-      <Stack.Screen name="summary" options={SHEET_OPTIONS} />
-      <Stack.Screen name="sign-in" options={SHEET_OPTIONS} />
-      <Stack.Screen name="nearby-reports" options={SHEET_OPTIONS} />
-      <Stack.Screen name="diagram" options={{ title: '16-day diagram' }} />
-      <Stack.Screen name="text" options={{ title: 'Text forecast' }} />
-      <Stack.Screen name="map" options={{ title: 'Map' }} />
-      <Stack.Screen name="trip" options={{ title: 'Trip' }} />
-      <Stack.Screen name="my-observations" options={{ title: 'My observations' }} />
-      <Stack.Screen name="edit-observation" options={{ title: 'Edit observation' }} />
-      <Stack.Screen name="observation-position" options={{ title: 'Position' }} />
-      <Stack.Screen name="set-password" options={{ title: 'Password' }} />
-      <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
-    </Stack>
+    <LightStatusBarContext value={setIsStatusBarLight}>
+      <Stack screenOptions={{ ...STACK_OPTIONS, statusBarStyle }}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Rimeline' }} />
+        <Stack.Screen name="summary" options={SHEET_OPTIONS} />
+        <Stack.Screen name="sign-in" options={SHEET_OPTIONS} />
+        <Stack.Screen name="nearby-reports" options={SHEET_OPTIONS} />
+        <Stack.Screen name="diagram" options={{ title: '16-day diagram' }} />
+        <Stack.Screen name="text" options={{ title: 'Text forecast' }} />
+        <Stack.Screen name="map" options={{ title: 'Map' }} />
+        <Stack.Screen name="trip" options={{ title: 'Trip' }} />
+        <Stack.Screen name="my-observations" options={{ title: 'My observations' }} />
+        <Stack.Screen name="edit-observation" options={{ title: 'Edit observation' }} />
+        <Stack.Screen name="observation-position" options={{ title: 'Position' }} />
+        <Stack.Screen name="set-password" options={{ title: 'Password' }} />
+        <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
+      </Stack>
+    </LightStatusBarContext>
   );
 }

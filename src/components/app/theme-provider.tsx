@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -36,7 +35,6 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ColorSchemeContext value={colorScheme}>
       <NavigationThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
-        <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
         {children}
       </NavigationThemeProvider>
     </ColorSchemeContext>
