@@ -12,14 +12,14 @@ import {
   type RoadCondition,
 } from './road-condition';
 import { findStepAt, getUtcOffsetSeconds, hasData } from './steps';
-import { getLegs, type Trip, type TripStop } from './trip';
+import { getLegs, type TripRoute, type TripStop } from './trip';
 
 export const STRIP_HOUR_COUNT = 48;
 
 /** From safest to worst. `alert` is a dry or wet road with an alert, such as strong gusts. */
 const RISK_LEVELS = ['clear', 'alert', 'unknown', 'slippery'] as const;
 
-export type RiskLevel = (typeof RISK_LEVELS)[number];
+type RiskLevel = (typeof RISK_LEVELS)[number];
 
 export interface StopForecast {
   run: ForecastRun | null;
@@ -52,13 +52,13 @@ export interface Departure {
 
 const PENDING_FORECAST: StopForecast = { run: null, isLoading: true, error: null };
 
-/** `forecasts` is in the order of `trip.stops`. */
+/** `forecasts` is in the order of `route.stops`. */
 export function scheduleStops(
-  trip: Trip,
+  route: TripRoute,
   forecasts: readonly (StopForecast | undefined)[],
 ): ScheduledStop[] {
-  const legs = getLegs(trip);
-  return trip.stops.map((stop, index) => ({
+  const legs = getLegs(route);
+  return route.stops.map((stop, index) => ({
     ...stop,
     ...(forecasts[index] ?? PENDING_FORECAST),
     elapsedMs: sum(legs.slice(0, index), (leg) => leg.durationMinutes) * MINUTE_MS,

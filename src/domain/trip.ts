@@ -33,6 +33,7 @@ export const tripSchema = z.object({
 });
 
 export type Trip = z.infer<typeof tripSchema>;
+export type TripRoute = Omit<Trip, 'departureMs'>;
 export type TripStop = z.infer<typeof tripStopSchema>;
 type EditedLeg = z.infer<typeof editedLegSchema>;
 
@@ -51,7 +52,7 @@ function connectsStops({ stopIds }: EditedLeg, from: TripStop, to: TripStop): bo
   return stopIds.includes(from.id) && stopIds.includes(to.id);
 }
 
-export function getLegs({ stops, editedLegs }: Trip): TripLeg[] {
+export function getLegs({ stops, editedLegs }: TripRoute): TripLeg[] {
   return pairs(stops, (from, to) => {
     const estimatedHours = (getDistanceKm(from, to) * DETOUR_FACTOR) / MEAN_SPEED_KMH;
     const estimatedMinutes = Math.round(estimatedHours * MINUTES_PER_HOUR);

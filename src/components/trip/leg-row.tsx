@@ -5,32 +5,33 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
-import type { TripLeg } from '@/domain/trip';
+import { setLegDuration, type TripLeg } from '@/domain/trip';
 import { formatDuration } from '@/domain/trip-duration';
 import { useColors } from '@/hooks/use-theme';
+import type { TripStore } from '@/services/trip-store';
 
 import { LegDurationForm } from './leg-duration-form';
+import { openStopPicker } from './open-stop-picker';
 import { TimelineRow } from './timeline-row';
 
 interface LegRowProps {
+  store: TripStore;
   leg: TripLeg;
-  /** Undefined where the trip has no room for another stop. */
-  onAddStop: (() => void) | undefined;
-  /** Null restores the estimate. */
-  onChangeDuration: (durationMinutes: number | null) => void;
+  /** The index of a stop added on this leg, or null if the trip is full. */
+  insertIndex: number | null;
 }
 
 /** The drive between two stops. It expands to the form that edits its duration. */
-export function LegRow({ leg, onAddStop, onChangeDuration }: LegRowProps): ReactNode {
+export function LegRow({ store, leg, insertIndex }: LegRowProps): ReactNode {
   const colors = useColors();
   const [isExpanded, setIsExpanded] = useState(false);
   const duration = formatDuration(leg.durationMinutes);
   const durationSource = leg.isEdited ? 'edited' : 'estimate';
-  const addButton = onAddStop && (
+  const addButton = insertIndex !== null && (
     <Touchable
       aria-label={`Add a stop between ${leg.from.name} and ${leg.to.name}`}
       style={styles.addButton}
-      onPress={onAddStop}
+      onPress={() => openStopPicker(insertIndex)}
     >
       <View
         style={[
@@ -64,7 +65,7 @@ export function LegRow({ leg, onAddStop, onChangeDuration }: LegRowProps): React
         <LegDurationForm
           key={leg.to.id}
           leg={leg}
-          onChange={onChangeDuration}
+          onChange={(minutes) => store.updateTrip((trip) => setLegDuration(trip, leg, minutes))}
           onClose={() => setIsExpanded(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { SPACING } from '@/constants/theme';
-import { getLegs, MAX_STOP_COUNT, type Trip } from '@/domain/trip';
+import { getLegs, MAX_STOP_COUNT, type TripRoute } from '@/domain/trip';
 import { formatDuration } from '@/domain/trip-duration';
 import type { Departure } from '@/domain/trip-rating';
 import type { TripStore } from '@/services/trip-store';
@@ -16,15 +16,15 @@ import { Timeline } from './timeline';
 
 interface StopSectionProps {
   store: TripStore;
-  trip: Trip;
+  route: TripRoute;
   departure: Departure;
 }
 
 /** The timeline, or the list that reorders and removes its stops. */
-export function StopSection({ store, trip, departure }: StopSectionProps): ReactNode {
+export function StopSection({ store, route, departure }: StopSectionProps): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
-  const legs = getLegs(trip);
-  const canAddStop = trip.stops.length < MAX_STOP_COUNT;
+  const legs = getLegs(route);
+  const canAddStop = route.stops.length < MAX_STOP_COUNT;
   const totalDuration = formatDuration(sum(legs, (leg) => leg.durationMinutes));
 
   return (
@@ -32,7 +32,7 @@ export function StopSection({ store, trip, departure }: StopSectionProps): React
       <View style={styles.header}>
         <View style={styles.titles}>
           <AppText role="heading" variant="section">
-            {`${trip.stops.length} stops`}
+            {`${route.stops.length} stops`}
           </AppText>
           <AppText variant="secondary" color="secondaryText">
             {legs.every((leg) => leg.isEdited) ? totalDuration : `about ${totalDuration}`}
@@ -46,7 +46,7 @@ export function StopSection({ store, trip, departure }: StopSectionProps): React
         />
       </View>
       {isEditing ? (
-        <StopEditor store={store} stops={trip.stops} />
+        <StopEditor store={store} stops={route.stops} />
       ) : (
         <Timeline store={store} arrivals={departure.arrivals} legs={legs} canAddStop={canAddStop} />
       )}
@@ -61,7 +61,7 @@ export function StopSection({ store, trip, departure }: StopSectionProps): React
         <Button
           icon="add"
           label="Add a stop at the end"
-          onPress={() => openStopPicker(trip.stops.length)}
+          onPress={() => openStopPicker(route.stops.length)}
         />
       )}
     </View>

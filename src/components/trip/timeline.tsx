@@ -3,14 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { SPACING } from '@/constants/theme';
-import { MAX_STOP_COUNT, setLegDuration, type TripLeg } from '@/domain/trip';
+import { MAX_STOP_COUNT, type TripLeg } from '@/domain/trip';
 import type { Arrival } from '@/domain/trip-rating';
 import type { TripStore } from '@/services/trip-store';
 import { createTimeFormatter } from '@/utils/time';
 
 import { ArrivalRow } from './arrival-row';
 import { LegRow } from './leg-row';
-import { openStopPicker } from './open-stop-picker';
 
 /** Later stops are below the fold, so they render after the first frame. */
 const INITIAL_STOP_COUNT = 2;
@@ -36,15 +35,7 @@ export function Timeline({ store, arrivals, legs, canAddStop }: TimelineProps): 
         return (
           <Fragment key={arrival.stop.id}>
             <ArrivalRow arrival={arrival} isLast={!leg} showsZone={hasForeignZone} />
-            {leg && (
-              <LegRow
-                leg={leg}
-                onAddStop={canAddStop ? () => openStopPicker(index + 1) : undefined}
-                onChangeDuration={(durationMinutes) =>
-                  store.updateTrip((trip) => setLegDuration(trip, leg, durationMinutes))
-                }
-              />
-            )}
+            {leg && <LegRow store={store} leg={leg} insertIndex={canAddStop ? index + 1 : null} />}
           </Fragment>
         );
       })}

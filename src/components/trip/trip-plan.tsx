@@ -10,6 +10,7 @@ import { SPACING } from '@/constants/theme';
 import { getDepartureMs } from '@/domain/trip';
 import { findSafestDeparture, rateDeparture, rateHourlyDepartures } from '@/domain/trip-rating';
 import { useNow } from '@/hooks/use-now';
+import { useStore } from '@/hooks/use-services';
 import { useSettings } from '@/hooks/use-settings';
 import type { TripStore } from '@/services/trip-store';
 
@@ -25,10 +26,11 @@ import { VerdictCard } from './verdict-card';
 /** A trip with at least two stops: the verdict, the departure and the timeline. */
 export function TripPlan({
   store,
-  trip,
+  route,
   stops,
   refreshForecasts,
 }: TripForecast & { store: TripStore }): ReactNode {
+  const trip = useStore(store);
   const nowMs = useNow();
   const { thresholds } = useSettings();
   const departure = rateDeparture(stops, getDepartureMs(trip, nowMs), thresholds);
@@ -72,7 +74,7 @@ export function TripPlan({
         />
         <StripLegend departures={hourlyDepartures} />
       </Card>
-      <StopSection store={store} trip={trip} departure={departure} />
+      <StopSection store={store} route={route} departure={departure} />
       <UntreatedRoadNote />
       {oldestRun && <SourceCredit run={oldestRun} />}
     </>

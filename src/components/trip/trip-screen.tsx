@@ -12,7 +12,7 @@ import { useTripStore } from './use-trip-store';
 function TripContent({ store }: { store: TripStore }): ReactNode {
   const forecast = useTripForecast(store);
   return forecast.stops.length < MIN_STOP_COUNT ? (
-    <TripIntro store={store} origin={forecast.trip.stops[0]} />
+    <TripIntro store={store} origin={forecast.route.stops[0]} />
   ) : (
     <TripPlan store={store} {...forecast} />
   );

@@ -1,5 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
 import { findPlaceAt } from '@/domain/saved-places';
-import type { Trip } from '@/domain/trip';
+import type { TripRoute } from '@/domain/trip';
 import { scheduleStops, type ScheduledStop } from '@/domain/trip-rating';
 import { useAreaForecasts } from '@/hooks/use-area-forecasts';
 import { useServices, useStore } from '@/hooks/use-services';
@@ -7,28 +9,30 @@ import { getStopTarget, type TripStore } from '@/services/trip-store';
 
 export interface TripForecast {
   /** A stop at a saved place has that place's current name. */
-  trip: Trip;
+  route: TripRoute;
   stops: ScheduledStop[];
   refreshForecasts: () => Promise<void>;
 }
 
-export function useTripForecast(store: TripStore): TripForecast {
-  const storedTrip = useStore(store);
+/** Does not subscribe to the departure, so that a drag on the strip reuses the hourly ratings. */
+export function useTripForecast({ subscribe, getState }: TripStore): TripForecast {
+  const storedStops = useSyncExternalStore(subscribe, () => getState().stops);
+  const editedLegs = useSyncExternalStore(subscribe, () => getState().editedLegs);
   const { places } = useStore(useServices().savedPlaces);
-  const trip = {
-    ...storedTrip,
-    stops: storedTrip.stops.map((stop) => ({
+  const route = {
+    stops: storedStops.map((stop) => ({
       ...stop,
       name: findPlaceAt(places, stop)?.name ?? stop.name,
     })),
+    editedLegs,
   };
 
-  const targets = trip.stops.map((stop) => getStopTarget(stop, places));
+  const targets = storedStops.map((stop) => getStopTarget(stop, places));
   const distinctTargets = [...new Map(targets.map((target) => [target.id, target])).values()];
   const { forecasts, refreshForecasts } = useAreaForecasts(distinctTargets);
   const stopForecasts = targets.map(
     (target) => forecasts[distinctTargets.findIndex(({ id }) => id === target.id)],
   );
 
-  return { trip, stops: scheduleStops(trip, stopForecasts), refreshForecasts };
+  return { route, stops: scheduleStops(route, stopForecasts), refreshForecasts };
 }
