@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 
 import type { DateTimeFieldProps } from '@/components/trip/native-date-time-field';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 
 const INPUT_PATTERN = "yyyy-MM-dd'T'HH:mm";
@@ -28,7 +28,7 @@ export function PreviewDateTimeField({
         border: 0,
         borderRadius: RADIUS.card,
         color: colors.text,
-        font: `600 ${TYPOGRAPHY.secondary.fontSize}px Arial, sans-serif`,
+        font: '600 14px Arial, sans-serif',
         flexGrow: 1,
         width: 0,
         height: MIN_TOUCH_SIZE,

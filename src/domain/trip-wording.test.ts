@@ -9,7 +9,7 @@ import type { ForecastRun } from './forecast';
 import { rateDeparture, type Departure } from './trip-rating';
 import { describeArrivalData, describeSafestDeparture, getTripVerdict } from './trip-wording';
 
-const CLOCK = { nowMs: NOW_MS, uses24HourClock: true };
+const CONTEXT = { nowMs: NOW_MS, uses24HourClock: true, units: 'metric' } as const;
 const DRY_RUN = createRun();
 const ICY_RUN = createRun({ everyStep: BLACK_ICE_STEP });
 const GUSTY_RUN = createRun({ everyStep: { gustMs: 24 } });
@@ -23,15 +23,21 @@ function createOldRun(ageMs: number): ForecastRun {
 }
 
 test('names the worst stop, the next hazard and the missing data', () => {
-  expect(getTripVerdict(rateNow('failed', GUSTY_RUN, ICY_RUN), CLOCK)).toEqual({
+  expect(getTripVerdict(rateNow('failed', GUSTY_RUN, ICY_RUN), CONTEXT)).toEqual({
     title: 'Slippery at 1 of 3 stops',
     headline: 'Black ice',
     explanation: 'At Dombås, 16:23. Also strong gusts at Otta. No forecast for Lillehammer.',
   });
 });
 
+test('gives the cause of the only hazard', () => {
+  expect(getTripVerdict(rateNow(DRY_RUN, ICY_RUN, DRY_RUN), CONTEXT).explanation).toBe(
+    'At Otta, 15:38. Water freezes on the road.',
+  );
+});
+
 test('leads with an alert on a dry road', () => {
-  expect(getTripVerdict(rateNow(DRY_RUN, GUSTY_RUN, DRY_RUN), CLOCK)).toEqual({
+  expect(getTripVerdict(rateNow(DRY_RUN, GUSTY_RUN, DRY_RUN), CONTEXT)).toEqual({
     title: 'Alert at 1 of 3 stops',
     headline: 'Strong gusts',
     explanation: 'At Otta, 15:38.',
@@ -40,17 +46,17 @@ test('leads with an alert on a dry road', () => {
 
 test('gives an arrival in another time zone on its own clock', () => {
   const helsinkiRun = createRun({ everyStep: { utcOffsetSeconds: 7200 } });
-  const clock = { ...CLOCK, uses24HourClock: false };
-  expect(getTripVerdict(rateNow(DRY_RUN, DRY_RUN, helsinkiRun), clock).explanation).toBe(
+  const context = { ...CONTEXT, uses24HourClock: false };
+  expect(getTripVerdict(rateNow(DRY_RUN, DRY_RUN, helsinkiRun), context).explanation).toBe(
     'Dry at every stop. You reach Dombås at 5:23 PM UTC+2.',
   );
 });
 
 test.each([
-  ['failed', 'Road state unknown', 'No forecast for Otta. The road there may be slippery.'],
+  ['failed', 'Unknown', 'No forecast for Otta. The road there may be slippery.'],
   ['loading', 'Checking…', 'No forecast yet for Otta. The road there may be slippery.'],
 ] as const)('does not call a trip with a %s stop dry', (state, headline, explanation) => {
-  expect(getTripVerdict(rateNow(DRY_RUN, state, DRY_RUN), CLOCK)).toMatchObject({
+  expect(getTripVerdict(rateNow(DRY_RUN, state, DRY_RUN), CONTEXT)).toMatchObject({
     headline,
     explanation,
   });
@@ -61,7 +67,10 @@ test.each([
   ['Least risk: leave now', 'Still black ice at Otta', ICY_RUN],
   ['Least risk: leave now', 'Still strong gusts at Otta', GUSTY_RUN],
 ])('words the best departure as "%s. %s"', (title, detail, run) => {
-  expect(describeSafestDeparture(rateNow(DRY_RUN, run, DRY_RUN), CLOCK)).toEqual({ title, detail });
+  expect(describeSafestDeparture(rateNow(DRY_RUN, run, DRY_RUN), CONTEXT)).toEqual({
+    title,
+    detail,
+  });
 });
 
 test.each([

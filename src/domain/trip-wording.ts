@@ -1,16 +1,21 @@
 import { greatest } from 'd3-array';
 
 import { createTimeFormatter, formatAge } from '@/utils/time';
+import type { UnitSystem } from '@/utils/units';
 
 import { ALERT_LABELS } from './alerts';
 import { isOutdated } from './auto-update';
+import { describeStepCause } from './hazard-cause';
+import { filterHazardsBetween, getHazards } from './hazards';
 import { isOutlook } from './outlook';
 import { ROAD_CONDITION_LABELS } from './road-condition';
+import { getStepEndMs, getStepStartMs } from './steps';
 import { getRiskScore, STRIP_HOUR_COUNT, type Arrival, type Departure } from './trip-rating';
 
-export interface ClockContext {
+export interface TripWordingContext {
   nowMs: number;
   uses24HourClock: boolean;
+  units: UnitSystem;
 }
 
 interface TripVerdict {
@@ -28,15 +33,18 @@ export function isArrivalOutlook({ stop, step, timeMs }: Arrival): boolean {
 }
 
 /** "05:10" or "Sat 05:10" at the stop, with its zone where it differs from the phone's. */
-function formatArrivalTime({ stop, timeMs }: Arrival, clock: ClockContext): string {
-  const time = createTimeFormatter(stop.run, clock.uses24HourClock);
-  return `${time.formatDateTime(timeMs, clock.nowMs)}${time.formatZoneSuffix(timeMs)}`;
+function formatArrivalTime({ stop, timeMs }: Arrival, context: TripWordingContext): string {
+  const time = createTimeFormatter(stop.run, context.uses24HourClock);
+  return `${time.formatDateTime(timeMs, context.nowMs)}${time.formatZoneSuffix(timeMs)}`;
 }
 
 /** "now", "21:00" or "Sat 11:00", at the first stop. */
-export function formatDepartureTime({ timeMs, arrivals }: Departure, clock: ClockContext): string {
+export function formatDepartureTime(
+  { timeMs, arrivals }: Departure,
+  context: TripWordingContext,
+): string {
   const [origin] = arrivals;
-  return origin && timeMs > clock.nowMs ? formatArrivalTime(origin, clock) : 'now';
+  return origin && timeMs > context.nowMs ? formatArrivalTime(origin, context) : 'now';
 }
 
 /** "Black ice", or "Strong gusts" on a road that is not slippery. */
@@ -79,7 +87,13 @@ function describeOtherHazards({ arrivals, worstArrival }: Departure): string | n
   return `Also ${describeHazard(nextWorstArrival)}${remainder}.`;
 }
 
-function getHazardVerdict(departure: Departure, clock: ClockContext): TripVerdict {
+function describeCause({ stop: { run }, step, level }: Arrival, units: UnitSystem): string | null {
+  if (!run || !step || level !== 'slippery') return null;
+  const hazards = filterHazardsBetween(getHazards(run), getStepStartMs(step), getStepEndMs(step));
+  return describeStepCause(step, hazards, units);
+}
+
+function getHazardVerdict(departure: Departure, context: TripWordingContext): TripVerdict {
   const { arrivals, worstArrival } = departure;
   const affectedCount = arrivals.filter(({ level }) => level === worstArrival.level).length;
   const subject = worstArrival.level === 'slippery' ? 'Slippery' : 'Alert';
@@ -87,8 +101,8 @@ function getHazardVerdict(departure: Departure, clock: ClockContext): TripVerdic
     title: `${subject} at ${affectedCount} of ${arrivals.length} stops`,
     headline: getHazardLabel(worstArrival),
     explanation: [
-      `At ${worstArrival.stop.name}, ${formatArrivalTime(worstArrival, clock)}.`,
-      describeOtherHazards(departure),
+      `At ${worstArrival.stop.name}, ${formatArrivalTime(worstArrival, context)}.`,
+      describeOtherHazards(departure) ?? describeCause(worstArrival, context.units),
       describeMissingData(departure),
     ]
       .filter(Boolean)
@@ -100,12 +114,15 @@ function getUnknownVerdict(departure: Departure): TripVerdict {
   const warning = describeOtherHazards(departure) ?? 'The road there may be slippery.';
   return {
     title: 'Not every stop is checked',
-    headline: isLoading(departure) ? 'Checking…' : 'Road state unknown',
+    headline: isLoading(departure) ? 'Checking…' : 'Unknown',
     explanation: [describeMissingData(departure), warning].join(' '),
   };
 }
 
-function getClearVerdict({ arrivals, worstArrival }: Departure, clock: ClockContext): TripVerdict {
+function getClearVerdict(
+  { arrivals, worstArrival }: Departure,
+  context: TripWordingContext,
+): TripVerdict {
   const lastArrival = arrivals.at(-1) ?? worstArrival;
   const wetArrivals = arrivals.filter(({ condition }) => condition === 'wet');
   const surface =
@@ -113,16 +130,16 @@ function getClearVerdict({ arrivals, worstArrival }: Departure, clock: ClockCont
   return {
     title: 'No ice or snow at the stops',
     headline: ROAD_CONDITION_LABELS[worstArrival.condition],
-    explanation: `${surface} You reach ${lastArrival.stop.name} at ${formatArrivalTime(lastArrival, clock)}.`,
+    explanation: `${surface} You reach ${lastArrival.stop.name} at ${formatArrivalTime(lastArrival, context)}.`,
   };
 }
 
 /** Says whether `departure` meets a slippery road, where and when. */
-export function getTripVerdict(departure: Departure, clock: ClockContext): TripVerdict {
-  if (isHazardous(departure.worstArrival)) return getHazardVerdict(departure, clock);
+export function getTripVerdict(departure: Departure, context: TripWordingContext): TripVerdict {
+  if (isHazardous(departure.worstArrival)) return getHazardVerdict(departure, context);
   return departure.worstArrival.level === 'unknown'
     ? getUnknownVerdict(departure)
-    : getClearVerdict(departure, clock);
+    : getClearVerdict(departure, context);
 }
 
 /** Only a departure without any hazard is called safest. */
@@ -133,10 +150,10 @@ export function getSafestLabel({ worstArrival }: Departure): string {
 /** `departure` is the result of findSafestDeparture. */
 export function describeSafestDeparture(
   departure: Departure,
-  clock: ClockContext,
+  context: TripWordingContext,
 ): { title: string; detail: string } {
   const { worstArrival } = departure;
-  const title = `${getSafestLabel(departure)}: leave ${formatDepartureTime(departure, clock)}`;
+  const title = `${getSafestLabel(departure)}: leave ${formatDepartureTime(departure, context)}`;
   if (isHazardous(worstArrival)) return { title, detail: `Still ${describeHazard(worstArrival)}` };
   const quality = worstArrival.condition === 'dry' ? 'dry trip' : 'trip without a hazard';
   return { title, detail: `The first ${quality} in ${STRIP_HOUR_COUNT} h` };

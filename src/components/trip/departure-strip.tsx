@@ -14,7 +14,7 @@ import { useColors } from '@/hooks/use-theme';
 
 import { SafestMarker, StripAxis } from './strip-labels';
 import { StripPlot } from './strip-plot';
-import { useClockContext } from './use-clock-context';
+import { useTripWordingContext } from './use-trip-wording-context';
 
 const HANDLE_WIDTH = 30;
 const HANDLE_HEIGHT = 18;
@@ -54,7 +54,7 @@ export function DepartureStrip({
   safestDeparture,
   onSelect,
 }: DepartureStripProps): ReactNode {
-  const clock = useClockContext();
+  const context = useTripWordingContext();
   const width = useContentWidth() - 2 * (SPACING.md + OUTLINE_WIDTH + PLOT_INSET);
   const slotWidth = width / departures.length;
   const timesMs = departures.map(({ timeMs }) => timeMs);
@@ -63,7 +63,7 @@ export function DepartureStrip({
     timesMs.map((_, index) => (index + 0.5) * slotWidth),
   );
   const selectedMs = selectedDeparture.timeMs;
-  const { headline, explanation } = getTripVerdict(selectedDeparture, clock);
+  const { headline, explanation } = getTripVerdict(selectedDeparture, context);
 
   function selectDepartureAt({ x }: { x: number }): void {
     const index = Math.floor((x - PLOT_INSET) / slotWidth);
@@ -87,7 +87,7 @@ export function DepartureStrip({
         accessible
         accessibilityRole="adjustable"
         aria-label={`Departures in the next ${STRIP_HOUR_COUNT} hours`}
-        aria-valuetext={`Leave ${formatDepartureTime(selectedDeparture, clock)}. ${headline}. ${explanation}`}
+        aria-valuetext={`Leave ${formatDepartureTime(selectedDeparture, context)}. ${headline}. ${explanation}`}
         accessibilityActions={ADJUST_ACTIONS}
         collapsable={false}
         style={styles.strip}

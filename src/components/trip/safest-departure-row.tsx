@@ -10,7 +10,7 @@ import type { Departure } from '@/domain/trip-rating';
 import { describeSafestDeparture } from '@/domain/trip-wording';
 import { useColors } from '@/hooks/use-theme';
 
-import { useClockContext } from './use-clock-context';
+import { useTripWordingContext } from './use-trip-wording-context';
 
 interface RowContentProps {
   condition: RoadCondition;
@@ -47,7 +47,7 @@ export function SafestDepartureRow({
   departureMs,
   onSelect,
 }: SafestDepartureRowProps): ReactNode {
-  const clock = useClockContext();
+  const context = useTripWordingContext();
   if (!safestDeparture) {
     return (
       <View accessible style={styles.row}>
@@ -60,7 +60,7 @@ export function SafestDepartureRow({
     );
   }
 
-  const { title, detail } = describeSafestDeparture(safestDeparture, clock);
+  const { title, detail } = describeSafestDeparture(safestDeparture, context);
   const isSelected = safestDeparture.timeMs === departureMs;
   return (
     <Touchable
@@ -74,7 +74,7 @@ export function SafestDepartureRow({
         title={title}
         detail={detail}
       />
-      <Icon name={isSelected ? 'check' : 'chevronRight'} />
+      <Icon name={isSelected ? 'check' : 'chevronRight'} size={16} />
     </Touchable>
   );
 }
@@ -91,9 +91,9 @@ const styles = StyleSheet.create({
   iconCircle: {
     alignItems: 'center',
     borderRadius: RADIUS.pill,
-    height: 30,
+    height: 26,
     justifyContent: 'center',
-    width: 30,
+    width: 26,
   },
   texts: { flex: 1 },
 });

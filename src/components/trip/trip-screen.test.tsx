@@ -253,7 +253,7 @@ describe('missing data', () => {
   test('a failed stop is unknown until a retry succeeds', async () => {
     setOttaResponse({ status: 503 });
     await openTrip(createTrip());
-    expectVerdict(/Road state unknownNo forecast for Otta/);
+    expectVerdict(/UnknownNo forecast for Otta/);
     fakeApi.setRun(createRun());
 
     await pressButton('Retry');

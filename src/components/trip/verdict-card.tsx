@@ -13,7 +13,7 @@ import type { ForecastRun } from '@/domain/forecast';
 import type { Departure } from '@/domain/trip-rating';
 import { formatDepartureTime, getTripVerdict, isArrivalOutlook } from '@/domain/trip-wording';
 
-import { useClockContext } from './use-clock-context';
+import { useTripWordingContext } from './use-trip-wording-context';
 
 interface VerdictCardProps extends PropsWithChildren {
   departure: Departure;
@@ -22,10 +22,10 @@ interface VerdictCardProps extends PropsWithChildren {
 
 /** Says whether the selected departure is slippery, and where. Its children are its last row. */
 export function VerdictCard({ departure, sourceRun, children }: VerdictCardProps): ReactNode {
-  const clock = useClockContext();
+  const context = useTripWordingContext();
   const { fontScale } = useWindowDimensions();
   const textWidth = (useContentWidth() - 2 * SPACING.md) / fontScale;
-  const { title, headline, explanation } = getTripVerdict(departure, clock);
+  const { title, headline, explanation } = getTripVerdict(departure, context);
   const { condition, alerts } = departure.worstArrival;
   const notePrefix = departure.arrivals.some(isArrivalOutlook) ? 'Outlook, leaving' : 'Leaving';
 
@@ -43,7 +43,7 @@ export function VerdictCard({ departure, sourceRun, children }: VerdictCardProps
         </AppText>
         <View style={styles.notes}>
           <AppText variant="caption" color="secondaryText">
-            {`${notePrefix} ${formatDepartureTime(departure, clock)}`}
+            {`${notePrefix} ${formatDepartureTime(departure, context)}`}
           </AppText>
           {sourceRun && <SourceTag run={sourceRun} />}
         </View>
