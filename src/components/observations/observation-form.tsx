@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/field-error';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { ScreenFrame } from '@/components/ui/screen';
@@ -14,7 +15,6 @@ import { useForecast } from '@/hooks/use-forecast';
 import { useScreenInsets, useScreenScrollProps, type ScreenKind } from '@/hooks/use-screen-layout';
 import { useColors, useIsLargeText } from '@/hooks/use-theme';
 
-import { FieldError } from './field-error';
 import { openPositionPicker } from './observation-position-screen';
 import { OptionalFields } from './optional-fields';
 import { SurfaceTiles } from './surface-tiles';
