@@ -11,6 +11,7 @@ import { GUTTER, SPACING } from '@/constants/theme';
 import { normalizePosition } from '@/domain/coordinates';
 import type { PickedPlace } from '@/domain/place';
 import type { Position } from '@/domain/position';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useIsOffline } from '@/hooks/use-connection';
 import { useServices, useStore } from '@/hooks/use-services';
 import { useColors } from '@/hooks/use-theme';
@@ -49,6 +50,8 @@ export function MapPicker({
   const { mutate, isPending } = useMutation({
     mutationFn: (position: Position) => namePosition(services, position),
   });
+
+  useAndroidBack(isFormOpen, () => setIsFormOpen(false));
 
   function confirmPosition(position: Position | null): void {
     if (position) mutate(position, { onSuccess: (place) => onConfirm(place) });

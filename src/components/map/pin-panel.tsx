@@ -5,14 +5,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { GUTTER, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
 import { formatPosition, type Position } from '@/domain/position';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useScreenInsets } from '@/hooks/use-screen-layout';
 import { useServices } from '@/hooks/use-services';
 import { useColors } from '@/hooks/use-theme';
 import { createPositionNameQuery } from '@/services/place-queries';
 
 function PanelHeading({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
+  useAnnouncement(title);
   return (
-    <View accessible aria-live="polite">
+    <View accessible>
       <AppText testID="pin-name" variant="section" numberOfLines={1}>
         {title}
       </AppText>

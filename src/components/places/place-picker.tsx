@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import type { PickedPlace } from '@/domain/place';
 import { getDistanceKm } from '@/domain/position';
 import { parseSearchQuery } from '@/domain/search-query';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useServices } from '@/hooks/use-services';
 import { useColors } from '@/hooks/use-theme';
 import type { AppServices } from '@/services/app-services';
@@ -84,15 +85,11 @@ export function PlacePicker({ onSelect }: PlacePickerProps): ReactNode {
   const [isMapOpen, setIsMapOpen] = useState(false);
   const { query } = parseSearchQuery(text);
   const openMap = (): void => setIsMapOpen(true);
+  const closeMap = (): void => setIsMapOpen(false);
+  useAndroidBack(isMapOpen, closeMap);
 
   if (isMapOpen) {
-    return (
-      <MapPicker
-        confirmLabel="Use this spot"
-        onConfirm={onSelect}
-        onSearch={() => setIsMapOpen(false)}
-      />
-    );
+    return <MapPicker confirmLabel="Use this spot" onConfirm={onSelect} onSearch={closeMap} />;
   }
   return (
     <Screen kind="pushed">

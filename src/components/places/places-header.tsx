@@ -8,6 +8,7 @@ import { TabHeader } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SPACING } from '@/constants/theme';
 import { parseSearchQuery } from '@/domain/search-query';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useIsAtPlaceLimit, useOpenPlace } from '@/hooks/use-open-place';
 
 import { PlaceLimitBanner } from './place-limit-banner';
@@ -64,6 +65,7 @@ export function PlacesHeader({
   const { width, fontScale } = useWindowDimensions();
   const { query } = parseSearchQuery(searchText);
   const hasTripButton = placeCount > MAX_SHORT_LIST_LENGTH;
+  useAndroidBack(searchText !== '', () => onChangeSearchText(''));
   return (
     <View style={styles.header}>
       <TabHeader title="Places">

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { placeNameSchema, type Place } from '@/domain/place';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useServices } from '@/hooks/use-services';
 import { renamePlace } from '@/services/place-editing';
 import { getTextFieldProps } from '@/utils/form-fields';
@@ -21,6 +22,7 @@ export function RenameForm({ place, onClose }: { place: Place; onClose: () => vo
     resolver: zodResolver(formSchema),
   });
   const nameController = useController({ control, name: 'name' });
+  useAndroidBack(true, onClose);
   const saveName = handleSubmit(({ name }) => {
     renamePlace(services, place.id, name);
     onClose();

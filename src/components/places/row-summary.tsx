@@ -32,7 +32,7 @@ function TitleLine({ place, roadLow }: { place: Place; roadLow: string }): React
     <View style={[styles.titleLine, !isLargeText && styles.inline]}>
       <View style={[styles.inline, !isLargeText && styles.fill]}>
         {place.isCurrent && (
-          <View role="img" aria-label="Current position">
+          <View collapsable={false} role="img" aria-label="Current position">
             <Icon name="location" size={ICON_SIZE} />
           </View>
         )}
