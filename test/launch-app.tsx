@@ -11,6 +11,7 @@ import type { PlatformAdapters } from '@/services/platform-adapters';
 import type { User } from '@/services/session';
 
 import { secureItems } from './fake-device';
+import { createMemorySecureStore } from './memory-secure-store';
 import { seedStoredState } from './memory-storage';
 
 export const TEST_USER: User = {
@@ -51,17 +52,7 @@ function createTestAdapters(): PlatformAdapters {
     MapView: lazy(() =>
       Promise.resolve(jest.requireActual<typeof MapboxMapModule>('@/components/map/mapbox-map')),
     ),
-    secureStore: {
-      getItemAsync: (key) => Promise.resolve(secureItems.get(key) ?? null),
-      setItemAsync: (key, value) => {
-        secureItems.set(key, value);
-        return Promise.resolve();
-      },
-      deleteItemAsync: (key) => {
-        secureItems.delete(key);
-        return Promise.resolve();
-      },
-    },
+    secureStore: createMemorySecureStore(secureItems),
     confirmAction: jest.fn(() => Promise.resolve(true)),
     shareText: jest.fn(() => Promise.resolve()),
     openSystemSettings: jest.fn(() => Promise.resolve()),

@@ -3,22 +3,18 @@ import { randomBytes } from 'node:crypto';
 import { vi } from 'vitest';
 
 import { loadAppServices, type AppServices } from '@/services/app-services';
-import type { PlatformAdapters, SecureStore } from '@/services/platform-adapters';
+import type { PlatformAdapters } from '@/services/platform-adapters';
+
+import { createMemorySecureStore } from './memory-secure-store';
 
 vi.mock('expo-crypto', () => ({ getRandomBytes: (byteCount: number) => randomBytes(byteCount) }));
 vi.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'NO' }] }));
 vi.mock('expo-location', () => ({}));
 
-const secureStore: SecureStore = {
-  getItemAsync: () => Promise.resolve(null),
-  setItemAsync: () => Promise.resolve(),
-  deleteItemAsync: () => Promise.resolve(),
-};
-
 /** Loads the app's services under Vitest. A second call is a restart that loses the session token. */
 export function loadPlaceServices(): Promise<AppServices> {
   return loadAppServices({
-    adapters: { secureStore } as PlatformAdapters,
+    adapters: { secureStore: createMemorySecureStore(new Map()) } as PlatformAdapters,
     apiUrl: 'https://api.test',
   });
 }
