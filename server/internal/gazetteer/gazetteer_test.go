@@ -33,7 +33,7 @@ func TestNearestAgreesWithALinearScan(t *testing.T) {
 		{Lat: 66.3, Lon: 179.99},
 		{Lat: 64.7, Lon: -179.99},
 	}
-	random := rand.New(rand.NewPCG(1, 2)) //nolint:gosec // The sample must be reproducible.
+	random := rand.New(rand.NewPCG(1, 2))
 	for range 10 {
 		town := index.places[random.IntN(len(index.places))].position
 		positions = append(positions,

@@ -61,8 +61,9 @@ func TestMoveNotifiesBothPositions(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartWithMail(t)
 	token := server.CreateUser(t)
-	expected := oapi.ObservationChange{Type: "updated", Id: server.CreateObservation(t, token, nil).Id}
 	oldPositionSocket, newPositionSocket := server.OpenSocket(t, defaultPosition), server.OpenSocket(t, "lat=63&lon=10")
+	server.CreateObservation(t, token, nil)
+	expected := oapi.ObservationChange{Type: "updated", Id: oldPositionSocket.ReadChange(t).Id}
 
 	server.PatchObservation(t, token, expected.Id, apitest.Fields{"lat": 63})
 
@@ -74,8 +75,9 @@ func TestAccountDeletionNotifies(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartWithMail(t)
 	token := server.CreateUser(t)
-	id := server.CreateObservation(t, token, nil).Id
 	socket := server.OpenSocket(t, defaultPosition)
+	server.CreateObservation(t, token, nil)
+	id := socket.ReadChange(t).Id
 
 	server.Delete(t, token, "/account")
 

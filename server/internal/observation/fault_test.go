@@ -115,7 +115,6 @@ func startProcess(t *testing.T, executable string, cfg config.Config) (command *
 func TestKillingTheServerDuringWritesLosesAndDoublesNothing(t *testing.T) {
 	t.Parallel()
 	executable := filepath.Join(t.TempDir(), "server")
-	//nolint:gosec // The only variable argument is in the test's temporary directory.
 	output, err := exec.CommandContext(t.Context(), "go", "build", "-o", executable, "rimeline/server/cmd/server").CombinedOutput()
 	require.NoError(t, err, "%s", output)
 	server := apitest.StartWithMail(t, func(server *apitest.Server) { server.Clock = apitest.NewClock(time.Now()) })

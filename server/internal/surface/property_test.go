@@ -25,7 +25,7 @@ func TestMain(m *testing.M) {
 
 // drawRandom returns a generator for bulk data, which rapid would be slow to draw value by value.
 func drawRandom(t *rapid.T, label string) *rand.Rand {
-	return rand.New(rand.NewPCG(rapid.Uint64().Draw(t, label), 0)) //nolint:gosec // Test data must be reproducible.
+	return rand.New(rand.NewPCG(rapid.Uint64().Draw(t, label), 0))
 }
 
 // drawWeather returns complete weather that varies from hour to hour around a drawn temperature.

@@ -10,6 +10,7 @@ import (
 	"net/url"
 	"os"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
@@ -20,12 +21,25 @@ import (
 const (
 	defaultAdminURL  = "postgres://postgres@127.0.0.1:5432/postgres"
 	statementTimeout = 2 * time.Minute
+	// maxConcurrentTestCount applies per package. Without it, go test on a machine with many cores
+	// exceeds PostgreSQL's default of 100 connections.
+	maxConcurrentTestCount = 3
+)
+
+var (
+	testSlots     = make(chan struct{}, maxConcurrentTestCount)
+	testsWithSlot sync.Map
 )
 
 // NewDatabase returns the URL of an empty database that is dropped when the test ends.
 // The test fails if the server at TEST_DATABASE_URL is unreachable.
 func NewDatabase(tb testing.TB) string {
 	tb.Helper()
+	if _, hasSlot := testsWithSlot.LoadOrStore(tb, true); !hasSlot {
+		testSlots <- struct{}{}
+		// Registered last, so that the slot is released before the slow DROP DATABASE.
+		defer tb.Cleanup(func() { <-testSlots })
+	}
 	databaseURL, drop, err := CreateDatabase()
 	require.NoError(tb, err)
 	tb.Cleanup(func() { require.NoError(tb, drop()) })
