@@ -130,6 +130,26 @@ test('a swipe over the scene moves one step', async ({ page }) => {
   await expect.poll(() => readSelectedIndex(page, run)).toBe(9);
 });
 
+test('a vertical touch drag over the chart scrolls without stepping', async ({ page }) => {
+  const position = createPosition();
+  const run = await fetchForecast(position);
+  await openHome(page, position);
+  await selectStep(page, run, getStep(run, 1, 0));
+  const { x, y } = await readBox(page.getByRole('slider'));
+  const session = await page.context().newCDPSession(page);
+
+  for (let distance = 0; distance <= 200; distance += 20) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: distance === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + 100, y: y + 40 - distance }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect(page.getByTestId('compact-header')).toBeVisible();
+  expect(await readSelectedIndex(page, run)).toBe(8);
+});
+
 test('a tap on the chart selects that step', async ({ page }) => {
   const position = createPosition();
   const run = await fetchForecast(position);

@@ -93,6 +93,7 @@ describe('a slippery step', () => {
     { values: BLACK_ICE_STEP, expected: 'Black ice and snow' },
     { values: { surfaceState: 'slush', iceLevel: 'local' }, expected: 'Slush and local ice' },
     { values: { surfaceState: 'snow', snowDepthCm: 12 }, expected: 'Snow, 12 cm' },
+    { values: { surfaceState: 'slush', snowDepthCm: 12 }, expected: 'Slush, 12 cm' },
   ] as const)('in a snow period has the headline "$expected"', ({ values, expected }) => {
     const run = createRun({
       steps: { 9: values },

@@ -85,7 +85,7 @@ function getSlipperyHeadline(
     return hazards.some((hazard) => hazard.type === 'snow') ? `${label} and snow` : label;
   }
   if (step.iceLevel !== 'none') return `${label} and ${step.iceLevel} ice`;
-  return step.surfaceState === 'snow' && (step.snowDepthCm ?? 0) >= MIN_HEADLINE_SNOW_DEPTH_CM
+  return (step.snowDepthCm ?? 0) >= MIN_HEADLINE_SNOW_DEPTH_CM
     ? `${label}, ${formatQuantity('snow', step.snowDepthCm, units)}`
     : label;
 }

@@ -82,7 +82,7 @@ export function OverlayChart({ run, range, width, label }: OverlayChartProps): R
   const height = OVERLAY_ROWS.bottom + LABEL_LINE_HEIGHT * labelScale + SPACING.xs;
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={{ width, height }}>
         <SelectionFrame
           run={run}

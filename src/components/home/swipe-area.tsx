@@ -27,7 +27,7 @@ export function SwipeArea({ run, ...viewProps }: ViewProps & { run: ForecastRun 
     },
   });
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <View collapsable={false} {...viewProps} />
     </GestureDetector>
   );
