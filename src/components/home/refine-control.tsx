@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { OVERLAY_COLORS } from '@/constants/overlay-colors';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { describeRefinement } from '@/domain/refinement';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsOffline } from '@/hooks/use-connection';
 import { useForecast } from '@/hooks/use-forecast';
 import { useSettings } from '@/hooks/use-settings';
@@ -60,6 +61,9 @@ export function RefineControl(): ReactNode {
 export function RefinementNotice(): ReactNode {
   const { run, areaRun, refinedRun, refinement } = useForecast();
   const { units } = useSettings();
+  const description =
+    refinedRun && run === refinedRun ? describeRefinement(refinedRun, areaRun, units) : undefined;
+  useAnnouncement(description);
 
   if (refinement.failureMessage) {
     return (
@@ -71,12 +75,12 @@ export function RefinementNotice(): ReactNode {
       />
     );
   }
-  if (!refinedRun || run !== refinedRun) return null;
+  if (!description) return null;
   return (
     <View style={styles.result}>
       <Icon name="refine" size={14} color={OVERLAY_COLORS.text} />
-      <SceneText variant="caption" aria-live="polite" style={styles.resultText}>
-        {describeRefinement(refinedRun, areaRun, units)}
+      <SceneText variant="caption" style={styles.resultText}>
+        {description}
       </SceneText>
     </View>
   );

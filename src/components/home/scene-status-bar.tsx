@@ -1,9 +1,10 @@
 import { usePathname } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+
+import { useLightStatusBar } from '@/hooks/use-light-status-bar';
 
 /** Makes the status bar light while Home's scene is under it, which includes behind the Summary sheet. */
-export function SceneStatusBar(): ReactNode {
+export function SceneStatusBar(): null {
   const pathname = usePathname();
-  return pathname === '/' || pathname === '/summary' ? <StatusBar style="light" /> : null;
+  useLightStatusBar(pathname === '/' || pathname === '/summary');
+  return null;
 }

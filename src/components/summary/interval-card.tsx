@@ -31,7 +31,7 @@ export function IntervalCard({ run }: { run: ForecastRun }): ReactNode {
         onChange={setOverlayDays}
       />
       <Card style={styles.card}>
-        <View testID="text-summary" aria-live="polite" style={styles.texts}>
+        <View accessible testID="text-summary" aria-live="polite" style={styles.texts}>
           <AppText variant="bodyStrong">{hazards}</AppText>
           {weather ? <AppText variant="secondary">{weather}</AppText> : null}
         </View>
