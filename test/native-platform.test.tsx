@@ -1,11 +1,26 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, StyleSheet, type ViewProps } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Platform,
+  StyleSheet,
+  type ViewProps,
+} from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { MINUTE_MS } from '@/constants/time';
 
 import { setConnected, setWindow } from './fake-device';
-import { advanceTime, flushUpdates, launchApp, launchHome, navigateTo } from './launch-app';
+import { createPlace } from './fixtures';
+import {
+  advanceTime,
+  flushUpdates,
+  launchApp,
+  launchHome,
+  navigateTo,
+  pressButton,
+} from './launch-app';
+import { seedStoredState } from './memory-storage';
 
 type HostElement = ReturnType<typeof screen.getByTestId>;
 
@@ -22,6 +37,17 @@ function getAnnouncements(pattern: RegExp): string[] {
     .mocked(AccessibilityInfo)
     .announceForAccessibility.mock.calls.map(([text]) => text)
     .filter((text) => pattern.test(text));
+}
+
+function getStatusBarStyles(): unknown[] {
+  return screen.container
+    .queryAll(({ type }) => type === 'RNSScreen')
+    .map(({ props }) => props.statusBarStyle as unknown);
+}
+
+async function pressAndroidBack(): Promise<void> {
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await flushUpdates();
 }
 
 test('a sheet has no background view that iOS would take for its header', async () => {
@@ -72,4 +98,65 @@ test('the screen reader does not announce a banner on a hidden screen', async ()
 
   expect(screen.getByText(/^Offline/, { includeHiddenElements: true })).toBeOnTheScreen();
   expect(getAnnouncements(/^Offline/)).toEqual([]);
+});
+
+test.each([
+  ['/', 'light'],
+  ['/settings', 'dark'],
+] as const)('at %s the native screen asks for a %s status bar', async (path, expectedStyle) => {
+  await launchHome();
+
+  await navigateTo(path);
+
+  expect(getStatusBarStyles()).toEqual([expectedStyle]);
+});
+
+testOnAndroid('back clears a search before it leaves Places', async () => {
+  const app = await launchHome();
+  await navigateTo('/places');
+  await fireEvent.changeText(screen.getByLabelText('Search places'), 'Dom');
+
+  await pressAndroidBack();
+  expect(screen.getByLabelText('Search places')).toHaveDisplayValue('');
+  expect(app.getPathname()).toBe('/places');
+
+  await pressAndroidBack();
+  expect(app.getPathname()).toBe('/');
+});
+
+testOnAndroid('back ignores a search on a hidden screen', async () => {
+  const app = await launchHome();
+  await navigateTo('/places');
+  await fireEvent.changeText(screen.getByLabelText('Search places'), 'Dom');
+  await navigateTo('/credits');
+
+  await pressAndroidBack();
+
+  expect(app.getPathname()).toBe('/places');
+  expect(screen.getByLabelText('Search places')).toHaveDisplayValue('Dom');
+});
+
+testOnAndroid('back cancels a rename', async () => {
+  const place = createPlace();
+  seedStoredState('saved-places', { places: [place] });
+  const app = await launchHome();
+  await navigateTo('/places');
+  await pressButton(`Actions for ${place.name}`);
+  await pressButton('Rename');
+
+  await pressAndroidBack();
+
+  expect(screen.queryByLabelText('Place name')).toBeNull();
+  expect(app.getPathname()).toBe('/places');
+});
+
+testOnAndroid('back returns from the picker’s map to its list', async () => {
+  await launchHome();
+  await navigateTo('/trip-stop');
+  await pressButton(/Choose on the map/);
+  expect(screen.queryByLabelText('Search places')).toBeNull();
+
+  await pressAndroidBack();
+
+  expect(screen.getByLabelText('Search places')).toBeOnTheScreen();
 });
