@@ -22,7 +22,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'e2e/screenshots/**', timeout: 90_000 },
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'e2e/{benchmarks,screenshots}/**', timeout: 90_000 },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 600_000, workers: 1 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -1,9 +1,9 @@
 /* Restyles the browser's text-only NativeTabs bar to resemble the phone's. */
-div:has(> [role='tablist'][aria-label='Main']) {
+[class*='nativeTabsContainer'] {
   flex-direction: column-reverse;
 }
 
-div:has(> [role='tablist'][aria-label='Main']) > [role='tabpanel'] {
+[role='tabpanel'] {
   min-height: 0;
   outline: none;
 }
@@ -66,7 +66,7 @@ textarea {
 }
 
 /* The browser's Switch ignores thumbColor while it is on. */
-div:has(> input[role='switch']) > div:nth-child(2) {
+div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
 
