@@ -100,6 +100,12 @@ paths:
       security: [bearerAuth: []]
       parameters:
         - $ref: '#/components/parameters/Id'
+        - name: If-Match
+          in: header
+          description: >-
+            With `*`, only an existing place is replaced, so a rename cannot undo a deletion. Places
+            have no entity tag, so any other value gets 412.
+          schema: { type: string }
       requestBody:
         required: true
         content:
@@ -113,6 +119,7 @@ paths:
               schema: { $ref: '#/components/schemas/SavedPlace' }
         '400': { $ref: '#/components/responses/BadRequest' }
         '401': { $ref: '#/components/responses/Unauthorized' }
+        '412': { $ref: '#/components/responses/PreconditionFailed' }
         '413': { $ref: '#/components/responses/BodyTooLarge' }
         '422': { $ref: '#/components/responses/InvalidInput' }
         '429': { $ref: '#/components/responses/RateLimited' }
@@ -412,6 +419,11 @@ components:
           schema: { $ref: '#/components/schemas/Error' }
     Conflict:
       description: The id belongs to another user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    PreconditionFailed:
+      description: If-Match matches no record of the caller. Nothing was changed.
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }

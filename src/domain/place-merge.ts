@@ -80,6 +80,14 @@ export function confirmUpload(state: SavedPlaces, sentPlace: SavedPlace): SavedP
   };
 }
 
+/** Applies another phone's deletion, unless the user has restored the place on this phone since. */
+export function applyRemoteDeletion(state: SavedPlaces, placeId: string): SavedPlaces {
+  return {
+    ...state,
+    places: state.places.filter((place) => place.id !== placeId || !place.isUploaded),
+  };
+}
+
 export function confirmDeletion(state: SavedPlaces, placeId: string): SavedPlaces {
   return { ...state, deletedIds: state.deletedIds.filter((id) => id !== placeId) };
 }

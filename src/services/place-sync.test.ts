@@ -163,6 +163,26 @@ describe('with one place from the phone and one from the account', () => {
     expectSyncedNames('Oslo');
   });
 
+  test('makes the upload of a rename conditional, but not that of a new place', async () => {
+    const put = vi.spyOn(services.api, 'put');
+    renamePlace(services, depotId, 'Yard');
+    addPhonePlace('Bridge');
+    await flushPromises();
+    const conditions = put.mock.calls.map((call): unknown => call[2]?.headers?.['If-Match']);
+    expect(conditions).toEqual(['*', undefined]);
+  });
+
+  test('drops a renamed place that another phone deletes after the download', async () => {
+    fakeApi.setHandler('PUT /places/:id', () => {
+      server.getPlaces('kari').delete(depotId);
+      return { status: 412 };
+    });
+    renamePlace(services, depotId, 'Yard');
+    await flushPromises();
+    expectSyncedNames('Oslo');
+    expect(services.placeSyncStatus.getState()).toBe('idle');
+  });
+
   test('deletes a place whose upload committed without a response', async () => {
     server.interceptResponse('PUT', () => 'networkError');
     const bridgeId = addPhonePlace('Bridge');

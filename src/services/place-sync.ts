@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@/constants/time';
 import {
+  applyRemoteDeletion,
   attachAccount,
   confirmDeletion,
   confirmUpload,
@@ -7,7 +8,7 @@ import {
   mergeAccountPlaces,
   needsUpload,
 } from '@/domain/place-merge';
-import { findPlaceAt, type SavedPlaces } from '@/domain/saved-places';
+import { findPlaceAt, type SavedPlace, type SavedPlaces } from '@/domain/saved-places';
 
 import { hasStatus } from './api/api-error';
 import { deleteAccountPlace, fetchAccountPlaces, putAccountPlace } from './api/places-api';
@@ -58,6 +59,23 @@ function applyResponse(
   return updatePlaces(services, (state) => (state.userId === userId ? update(state) : state));
 }
 
+/** Resolves to false if the server refused the place. */
+async function uploadPlace(
+  services: PlaceServices,
+  credentials: Credentials,
+  place: SavedPlace,
+): Promise<boolean> {
+  try {
+    await putAccountPlace(services.api, credentials.token, place);
+    await applyResponse(services, credentials, (state) => confirmUpload(state, place));
+  } catch (error) {
+    if (hasStatus(error, 422)) return false;
+    if (!hasStatus(error, 412)) throw error;
+    await applyResponse(services, credentials, (state) => applyRemoteDeletion(state, place.id));
+  }
+  return true;
+}
+
 /** Reads each change just before sending it. Resolves to false if the server refused a place. */
 async function sendChanges(services: PlaceServices, credentials: Credentials): Promise<boolean> {
   const { api, savedPlaces, session } = services;
@@ -75,18 +93,12 @@ async function sendChanges(services: PlaceServices, credentials: Credentials): P
       (candidate) => needsUpload(candidate) && !refusedIds.has(candidate.id),
     );
     if (!place) break;
-    try {
-      await putAccountPlace(api, credentials.token, place);
-      await applyResponse(services, credentials, (state) => confirmUpload(state, place));
-    } catch (error) {
-      if (!hasStatus(error, 422)) throw error;
-      refusedIds.add(place.id);
-    }
+    if (!(await uploadPlace(services, credentials, place))) refusedIds.add(place.id);
   }
   return refusedIds.size === 0;
 }
 
-/** Downloads first, because uploading a rename would recreate a place that another phone deleted. */
+/** Downloads first, so that a place that the account already has is not uploaded under a second id. */
 async function exchangePlaces(services: PlaceServices): Promise<boolean> {
   const session = services.session.getState();
   if (session.status !== 'signedIn') return true;

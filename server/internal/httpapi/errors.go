@@ -23,17 +23,18 @@ const (
 )
 
 var statusByCode = map[apperror.Code]int{
-	apperror.CodeBadRequest:   fiber.StatusBadRequest,
-	apperror.CodeUnauthorized: fiber.StatusUnauthorized,
-	apperror.CodeForbidden:    fiber.StatusForbidden,
-	apperror.CodeNotFound:     fiber.StatusNotFound,
-	codeMethodNotAllowed:      fiber.StatusMethodNotAllowed,
-	apperror.CodeConflict:     fiber.StatusConflict,
-	codeBodyTooLarge:          fiber.StatusRequestEntityTooLarge,
-	apperror.CodeInvalidInput: fiber.StatusUnprocessableEntity,
-	apperror.CodeRateLimited:  fiber.StatusTooManyRequests,
-	codeInternal:              fiber.StatusInternalServerError,
-	apperror.CodeUnavailable:  fiber.StatusServiceUnavailable,
+	apperror.CodeBadRequest:         fiber.StatusBadRequest,
+	apperror.CodeUnauthorized:       fiber.StatusUnauthorized,
+	apperror.CodeForbidden:          fiber.StatusForbidden,
+	apperror.CodeNotFound:           fiber.StatusNotFound,
+	codeMethodNotAllowed:            fiber.StatusMethodNotAllowed,
+	apperror.CodeConflict:           fiber.StatusConflict,
+	apperror.CodePreconditionFailed: fiber.StatusPreconditionFailed,
+	codeBodyTooLarge:                fiber.StatusRequestEntityTooLarge,
+	apperror.CodeInvalidInput:       fiber.StatusUnprocessableEntity,
+	apperror.CodeRateLimited:        fiber.StatusTooManyRequests,
+	codeInternal:                    fiber.StatusInternalServerError,
+	apperror.CodeUnavailable:        fiber.StatusServiceUnavailable,
 }
 
 // parameterErrorPattern extracts the parameter's name, which the generated code reports only as text.

@@ -83,6 +83,16 @@ func TestCORSExposesRetryAfterToConfiguredOriginsOnly(t *testing.T) {
 	assert.Equal(t, "Retry-After", limited.Header.Get("Access-Control-Expose-Headers"))
 }
 
+func TestCORSAllowsTheHeadersThatTheAppSends(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t, func(server *apitest.Server) { server.Config.CORSOrigins = []string{"https://app.test"} })
+	header := http.Header{"Origin": {"https://app.test"}, "Access-Control-Request-Method": {http.MethodPut}}
+
+	preflight := server.Send(t, apitest.Request{Method: http.MethodOptions, Path: "/places/1", Header: header})
+
+	assert.Equal(t, "Authorization, Content-Type, If-Match", preflight.Header.Get("Access-Control-Allow-Headers"))
+}
+
 func TestResponseIsNotCacheable(t *testing.T) {
 	t.Parallel()
 	server, _ := apitest.StartWithProvider(t)

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 
+	"rimeline/server/internal/apperror"
 	"rimeline/server/internal/geo"
 	"rimeline/server/internal/httpapi/oapi"
 	"rimeline/server/internal/place"
@@ -23,7 +24,14 @@ func (h *AccountHandlers) ListSavedPlaces(
 func (h *AccountHandlers) PutSavedPlace(
 	ctx context.Context, request oapi.PutSavedPlaceRequestObject,
 ) (oapi.PutSavedPlaceResponseObject, error) {
-	stored, err := h.Places.Put(ctx, place.Place{
+	savePlace := h.Places.Put
+	if ifMatch := request.Params.IfMatch; ifMatch != nil {
+		if *ifMatch != "*" {
+			return nil, apperror.New(apperror.CodePreconditionFailed, "If-Match must be *, because places have no entity tag")
+		}
+		savePlace = h.Places.Replace
+	}
+	stored, err := savePlace(ctx, place.Place{
 		UserID:   getCallerID(ctx),
 		ID:       request.Id,
 		Name:     request.Body.Name,

@@ -61,7 +61,7 @@ func NewServer(handlers Handlers, options Options) *fiber.App {
 	if len(options.CORSOrigins) > 0 {
 		server.Use(cors.New(cors.Config{
 			AllowOrigins:  options.CORSOrigins,
-			AllowHeaders:  []string{fiber.HeaderAuthorization, fiber.HeaderContentType},
+			AllowHeaders:  []string{fiber.HeaderAuthorization, fiber.HeaderContentType, fiber.HeaderIfMatch},
 			ExposeHeaders: []string{fiber.HeaderRetryAfter},
 			MaxAge:        int(corsMaxAge.Seconds()),
 		}))

@@ -84,11 +84,15 @@ func (c operationClient) sendWithLiteral(t *testing.T, name, literal string) api
 	query := url.Values{}
 	for _, parameter := range c.operation.Parameters {
 		text := toParameterText(literals[parameter.Value.Name])
-		if parameter.Value.In == openapi3.ParameterInPath {
+		switch {
+		case parameter.Value.In == openapi3.ParameterInPath:
 			// An empty segment would select another route.
 			request.Path = strings.Replace(c.path, "{id}", url.PathEscape(cmp.Or(text, " ")), 1)
-		} else {
+		case parameter.Value.In == openapi3.ParameterInQuery:
 			query.Set(parameter.Value.Name, text)
+		case parameter.Value.Name == name:
+			// net/http refuses to send control characters in a header.
+			request.Header = http.Header{name: {url.QueryEscape(text)}}
 		}
 	}
 	request.Path += "?" + query.Encode()

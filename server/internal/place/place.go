@@ -21,6 +21,9 @@ var ErrTooMany = apperror.NewInvalidInput(map[string]string{
 	"id": fmt.Sprintf("An account can hold at most %d places.", maxCount),
 })
 
+// ErrNotFound reports that a place has been deleted or never existed.
+var ErrNotFound = apperror.New(apperror.CodePreconditionFailed, "the caller has no place with this id")
+
 // Place is a saved place. Its ID is unique for one user.
 type Place struct {
 	UserID uuid.UUID
@@ -35,6 +38,8 @@ type Store interface {
 	// Put inserts candidate, or replaces the name and position of the stored place. It returns ErrTooMany
 	// if the user would then have more than limit places.
 	Put(ctx context.Context, candidate Place, limit int) (Place, error)
+	// Replace replaces the name and position of the stored place, or returns ErrNotFound.
+	Replace(ctx context.Context, candidate Place) (Place, error)
 	Delete(ctx context.Context, userID, id uuid.UUID) error
 	// List returns the oldest first.
 	List(ctx context.Context, userID uuid.UUID) ([]Place, error)
@@ -56,6 +61,12 @@ func (s *Service) Put(ctx context.Context, candidate Place) (Place, error) {
 	candidate.Name = strings.TrimSpace(candidate.Name)
 	candidate.CreatedAt = s.now()
 	return s.store.Put(ctx, candidate, maxCount)
+}
+
+// Replace is like Put, but returns ErrNotFound instead of creating a place.
+func (s *Service) Replace(ctx context.Context, candidate Place) (Place, error) {
+	candidate.Name = strings.TrimSpace(candidate.Name)
+	return s.store.Replace(ctx, candidate)
 }
 
 // Delete deletes a place of userID. A missing place is not an error.

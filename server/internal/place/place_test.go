@@ -14,11 +14,21 @@ import (
 	"rimeline/server/internal/httpapi/oapi"
 )
 
-var depot = apitest.Fields{"name": "Depot", "lat": 61, "lon": 10}
+var (
+	depot      = apitest.Fields{"name": "Depot", "lat": 61, "lon": 10}
+	nullIsland = apitest.Fields{"name": " Null Island ", "lat": 0, "lon": 0}
+)
 
 func putPlace(t *testing.T, server apitest.AccountServer, token string, id uuid.UUID, body apitest.Fields) apitest.Response {
 	t.Helper()
 	return server.Send(t, apitest.Request{Method: http.MethodPut, Path: "/places/" + id.String(), Token: token, Body: body})
+}
+
+func putPlaceIfMatch(t *testing.T, server apitest.AccountServer, token string, id uuid.UUID, ifMatch string) apitest.Response {
+	t.Helper()
+	return server.Send(t, apitest.Request{
+		Method: http.MethodPut, Path: "/places/" + id.String(), Token: token, Body: nullIsland, Header: http.Header{"If-Match": {ifMatch}},
+	})
 }
 
 func savePlace(t *testing.T, server apitest.AccountServer, token string, id uuid.UUID, body apitest.Fields) oapi.SavedPlace {
@@ -53,10 +63,53 @@ func TestPutReplacesAPlaceAndKeepsItsCreationTime(t *testing.T) {
 	savePlace(t, server, token, expected.Id, depot)
 	server.Clock.Advance(time.Hour)
 
-	replaced := savePlace(t, server, token, expected.Id, apitest.Fields{"name": " Null Island ", "lat": 0, "lon": 0})
+	replaced := savePlace(t, server, token, expected.Id, nullIsland)
 
 	assert.Equal(t, expected, replaced)
 	assert.Equal(t, []oapi.SavedPlace{expected}, listPlaces(t, server, token))
+}
+
+func TestConditionalPutReplacesOnlyThatPlace(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartWithMail(t)
+	token := server.CreateUser(t)
+	expected := oapi.SavedPlace{Id: uuid.New(), Name: "Null Island", Lat: 0, Lon: 0, CreatedAt: server.Clock.Now()}
+	savePlace(t, server, token, expected.Id, depot)
+	server.Clock.Advance(time.Hour)
+	unchanged := savePlace(t, server, token, uuid.New(), depot)
+
+	response := putPlaceIfMatch(t, server, token, expected.Id, "*")
+
+	assert.Equal(t, expected, apitest.Decode[oapi.SavedPlace](t, response, http.StatusOK))
+	assert.Equal(t, []oapi.SavedPlace{expected, unchanged}, listPlaces(t, server, token))
+}
+
+func TestConditionalPutDoesNotRecreateADeletedPlace(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartWithMail(t)
+	token := server.CreateUser(t)
+	id := savePlace(t, server, token, uuid.New(), depot).Id
+	server.Delete(t, token, "/places/"+id.String())
+
+	assert.Equal(t, http.StatusPreconditionFailed, putPlaceIfMatch(t, server, token, id, "*").Status)
+	assert.Empty(t, listPlaces(t, server, token))
+}
+
+func TestConditionalPutMatchesNoOtherUsersPlace(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartWithMail(t)
+	id := savePlace(t, server, server.CreateUser(t), uuid.New(), depot).Id
+
+	assert.Equal(t, http.StatusPreconditionFailed, putPlaceIfMatch(t, server, server.CreateUser(t), id, "*").Status)
+}
+
+func TestConditionalPutMatchesNoEntityTag(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartWithMail(t)
+	token := server.CreateUser(t)
+	id := savePlace(t, server, token, uuid.New(), depot).Id
+
+	assert.Equal(t, http.StatusPreconditionFailed, putPlaceIfMatch(t, server, token, id, `"1"`).Status)
 }
 
 func TestTwoUsersUseOneIDIndependently(t *testing.T) {

@@ -10,6 +10,8 @@ import (
 	"rimeline/server/internal/place"
 )
 
+var editablePlaceColumns = []string{"name", "lat", "lon"}
+
 // PlaceStore implements place.Store.
 type PlaceStore struct {
 	orm *gorm.DB
@@ -33,11 +35,23 @@ func (s *PlaceStore) Put(ctx context.Context, candidate place.Place, limit int) 
 		}
 		replaceExisting := clause.OnConflict{
 			Columns:   []clause.Column{{Name: "user_id"}, {Name: "id"}},
-			DoUpdates: clause.AssignmentColumns([]string{"name", "lat", "lon"}),
+			DoUpdates: clause.AssignmentColumns(editablePlaceColumns),
 		}
 		return tx.Clauses(replaceExisting, clause.Returning{}).Create(&candidate).Error
 	})
 	return candidate, wrapError("put place", err)
+}
+
+// Replace implements place.Store.
+func (s *PlaceStore) Replace(ctx context.Context, candidate place.Place) (place.Place, error) {
+	var stored place.Place
+	update := s.orm.WithContext(ctx).Model(&stored).Clauses(clause.Returning{}).
+		Where("user_id = ? AND id = ?", candidate.UserID, candidate.ID).
+		Select(editablePlaceColumns).Updates(candidate)
+	if update.Error == nil && update.RowsAffected == 0 {
+		return place.Place{}, place.ErrNotFound
+	}
+	return stored, wrapError("replace place", update.Error)
 }
 
 // Delete implements place.Store.

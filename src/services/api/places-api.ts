@@ -1,5 +1,7 @@
-import type { Place } from '@/domain/place';
+import { mergeConfig } from 'axios';
+
 import type { AccountPlace } from '@/domain/place-merge';
+import type { SavedPlace } from '@/domain/saved-places';
 
 import { createAuthConfig, type ApiClient } from './api-client';
 
@@ -8,12 +10,16 @@ export async function fetchAccountPlaces(api: ApiClient, token: string): Promise
   return response.data;
 }
 
+/** Rejects with status 412 if the place was uploaded before and the account no longer has it. */
 export async function putAccountPlace(
   api: ApiClient,
   token: string,
-  { id, name, lat, lon }: Place,
+  { id, name, lat, lon, isUploaded }: SavedPlace,
 ): Promise<void> {
-  await api.put(`/places/${id}`, { name, lat, lon }, createAuthConfig(token));
+  const config = mergeConfig(createAuthConfig(token), {
+    headers: isUploaded ? { 'If-Match': '*' } : {},
+  });
+  await api.put(`/places/${id}`, { name, lat, lon }, config);
 }
 
 export async function deleteAccountPlace(
