@@ -18,6 +18,9 @@ var (
 	ErrWrongPassword = apperror.New(apperror.CodeUnauthorized, "the e-mail address or the password is wrong")
 )
 
+// ErrNoMailbox reports that the mail server knows no such recipient.
+var ErrNoMailbox = apperror.NewInvalidInput(map[string]string{"email": "This address cannot receive mail. Check its spelling."})
+
 // User is an account. PasswordHash is empty until the user sets a password.
 type User struct {
 	ID           uuid.UUID
@@ -75,7 +78,7 @@ type Store interface {
 	DeleteSession(ctx context.Context, sessionID uuid.UUID) error
 }
 
-// CodeSender delivers a sign-in code that is valid for lifetime.
+// CodeSender delivers a sign-in code that is valid for lifetime, or returns ErrNoMailbox or another error.
 type CodeSender interface {
 	SendCode(ctx context.Context, email, code string, lifetime time.Duration) error
 }

@@ -48,7 +48,11 @@ func (s *Service) RequestCode(ctx context.Context, rawEmail string) error {
 		// Sending may have failed because ctx expired.
 		refundCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), refundTimeout)
 		defer cancel()
-		return apperror.NewUnavailable("the code could not be sent", errors.Join(err, s.store.RefundQuota(refundCtx, useID)))
+		err = errors.Join(err, s.store.RefundQuota(refundCtx, useID))
+		if errors.Is(err, ErrNoMailbox) {
+			return err
+		}
+		return apperror.NewUnavailable("the code could not be sent", err)
 	}
 	return s.store.SaveCode(ctx, SignInCode{
 		EmailHash:    s.hashEmail(email),

@@ -11,6 +11,7 @@ import (
 
 	"rimeline/server/internal/apitest"
 	"rimeline/server/internal/httpapi/oapi"
+	"rimeline/server/internal/mail/mailtest"
 )
 
 const (
@@ -39,6 +40,28 @@ func TestEmailIsTrimmedAndCaseInsensitive(t *testing.T) {
 	response := server.VerifyCode(t, "KARI@example.test ", server.Mail.GetLatestCode(t, email))
 
 	assert.Equal(t, first.User, apitest.Decode[oapi.Session](t, response, http.StatusOK).User)
+}
+
+func TestPastedEmailReachesThePlainAddress(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartWithMail(t)
+
+	for pastedEmail, expectedEmail := range map[string]string{
+		"\u202akari@example.test\u202c": "kari@example.test",
+		"ola@example.test \u200b":       "ola@example.test",
+		"A\u030ase@example.test":        "\u00e5se@example.test",
+	} {
+		require.Equal(t, http.StatusAccepted, server.RequestCode(t, pastedEmail).Status, "%+q", pastedEmail)
+		response := server.VerifyCode(t, pastedEmail, server.Mail.GetLatestCode(t, expectedEmail))
+		assert.Equal(t, expectedEmail, apitest.Decode[oapi.Session](t, response, http.StatusOK).User.Email)
+	}
+}
+
+func TestAddressWithoutAMailboxGetsAFieldError(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartWithMail(t)
+
+	assert.Contains(t, apitest.DecodeFieldErrors(t, server.RequestCode(t, "kari@"+mailtest.UnknownDomain)), "email")
 }
 
 func TestInvalidEmailIsRejectedWithoutSending(t *testing.T) {

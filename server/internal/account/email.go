@@ -4,9 +4,11 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/hex"
+	"regexp"
 	"strings"
 
 	"github.com/go-playground/validator/v10"
+	"golang.org/x/text/unicode/norm"
 
 	"rimeline/server/internal/apperror"
 )
@@ -16,9 +18,13 @@ const emailRules = `email,excludes=",endsnotwith=.`
 
 var emailValidator = validator.New()
 
-// normalizeEmail returns rawEmail trimmed and in lower case, or an invalid-input error.
+// invisibleCharacterPattern matches the direction marks and zero-width spaces that copied text often contains.
+var invisibleCharacterPattern = regexp.MustCompile(`\p{Cf}`)
+
+// normalizeEmail returns the visible text of rawEmail trimmed, in lower case and in NFC, or an invalid-input error.
 func normalizeEmail(rawEmail string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(rawEmail))
+	visibleText := invisibleCharacterPattern.ReplaceAllString(rawEmail, "")
+	email := norm.NFC.String(strings.ToLower(strings.TrimSpace(visibleText)))
 	if err := emailValidator.Var(email, emailRules); err != nil {
 		return "", apperror.NewInvalidInput(map[string]string{"email": "Must be an e-mail address."})
 	}

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"golang.org/x/crypto/bcrypt"
+	"golang.org/x/text/unicode/norm"
 
 	"rimeline/server/internal/apperror"
 	"rimeline/server/internal/quota"
@@ -39,7 +40,7 @@ func (s *Service) SignInWithPassword(ctx context.Context, rawEmail, password str
 	if err != nil {
 		return SignIn{}, err
 	}
-	if !s.matchesPassword(user.PasswordHash, password) {
+	if !s.matchesPassword(user.PasswordHash, norm.NFC.String(password)) {
 		return SignIn{}, ErrWrongPassword
 	}
 	if err := s.store.RefundQuota(ctx, useID); err != nil {
@@ -50,6 +51,8 @@ func (s *Service) SignInWithPassword(ctx context.Context, rawEmail, password str
 
 // SetPassword sets the password of a user who has just signed in, and ends their other sessions.
 func (s *Service) SetPassword(ctx context.Context, session Session, password string) error {
+	// Keyboards differ in how they encode an accented letter.
+	password = norm.NFC.String(password)
 	if len(password) > maxPasswordBytes {
 		return apperror.NewInvalidInput(map[string]string{
 			"password": fmt.Sprintf("Must have at most %d bytes. Accented letters and emoji take several each.", maxPasswordBytes),

@@ -53,6 +53,14 @@ func TestPasswordSignsIn(t *testing.T) {
 	assert.Equal(t, http.StatusOK, getTokenStatus(t, server, session.Token))
 }
 
+func TestPasswordMatchesInEitherUnicodeForm(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartWithMail(t)
+	createUserWithPassword(t, server, "bl\u00e5 gra\u030a vei")
+
+	assert.Equal(t, http.StatusOK, signInWithPassword(t, server, email, "bla\u030a gr\u00e5 vei").Status)
+}
+
 func TestWrongPasswordDoesNotRevealAnAccount(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartWithMail(t)

@@ -37,8 +37,8 @@ var statusByCode = map[apperror.Code]int{
 	apperror.CodeUnavailable:        fiber.StatusServiceUnavailable,
 }
 
-// parameterErrorPattern extracts the parameter's name, which the generated code reports only as text.
-var parameterErrorPattern = regexp.MustCompile(`^Invalid format for parameter (\w+): `)
+// fieldErrorPattern extracts the name of a parameter or body field, which the generated code reports only as text.
+var fieldErrorPattern = regexp.MustCompile(`^(?:Invalid format for parameter |bind ")(\w+)[:"]`)
 
 func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 	return func(c fiber.Ctx, err error) error {
@@ -85,7 +85,7 @@ func convertFiberError(err *fiber.Error) *apperror.Error {
 	case fiber.StatusRequestEntityTooLarge:
 		return apperror.New(codeBodyTooLarge, "the body exceeds "+strconv.Itoa(maxBodyBytes)+" bytes")
 	}
-	match := parameterErrorPattern.FindStringSubmatch(err.Message)
+	match := fieldErrorPattern.FindStringSubmatch(err.Message)
 	if match == nil {
 		return apperror.New(apperror.CodeBadRequest, err.Message)
 	}
@@ -95,7 +95,7 @@ func convertFiberError(err *fiber.Error) *apperror.Error {
 	}
 	return &apperror.Error{
 		Code:        apperror.CodeBadRequest,
-		Message:     "the parameter " + name + " cannot be parsed",
+		Message:     "the value of " + name + " cannot be parsed",
 		FieldErrors: map[string]string{name: "Has an invalid format."},
 	}
 }

@@ -46,6 +46,16 @@ func TestUnparsableParameterGets400WithItsName(t *testing.T) {
 	}
 }
 
+func TestBodyFieldOfAnotherTypeGets400WithItsName(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+
+	response := server.Send(t, apitest.Request{Method: http.MethodPost, Path: "/auth/verify", Body: `{"code":123456}`})
+
+	body := apitest.Decode[oapi.Error](t, response, http.StatusBadRequest)
+	assert.Equal(t, &map[string]string{"code": "Has an invalid format."}, body.FieldErrors)
+}
+
 func TestBoundaryCoordinatesAreValid(t *testing.T) {
 	t.Parallel()
 	server, _ := apitest.StartWithProvider(t)

@@ -11,18 +11,25 @@ import (
 	htmltemplate "html/template"
 	"net"
 	"net/url"
+	"slices"
 	"strconv"
 	"strings"
 	texttemplate "text/template"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
+
+	"rimeline/server/internal/account"
 )
 
 // sendTimeout bounds the whole SMTP exchange.
 const sendTimeout = 6 * time.Second
 
 var defaultPortByScheme = map[string]string{"smtp": "587", "smtps": "465"}
+
+// noMailboxStatusCodes are the enhanced status codes for an unknown mailbox, an unknown domain, invalid
+// syntax and a domain that accepts no mail. Status 550 alone can also mean that the relay refuses this sender.
+var noMailboxStatusCodes = []string{"5.1.1", "5.1.2", "5.1.3", "5.1.10"}
 
 //go:embed code.txt code.html
 var templateFiles embed.FS
@@ -99,6 +106,9 @@ func (s *Sender) SendCode(ctx context.Context, email, code string, lifetime time
 
 	err := s.sendMessage(ctx, message)
 	if sendErr, ok := errors.AsType[*gomail.SendError](err); ok {
+		if sendErr.Reason == gomail.ErrSMTPRcptTo && slices.Contains(noMailboxStatusCodes, sendErr.EnhancedStatusCode()) {
+			return account.ErrNoMailbox
+		}
 		// The error's text and the server's reply both quote the recipient.
 		return fmt.Errorf("%s: failed with SMTP status %d %s", sendErr.Reason, sendErr.ErrorCode(), sendErr.EnhancedStatusCode())
 	}

@@ -16,8 +16,13 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// RejectedDomain is the domain whose addresses the server rejects, with a reply that quotes the address.
-const RejectedDomain = "rejected.test"
+// The server rejects the addresses of these domains, with a reply that quotes the address.
+const (
+	// RejectedDomain is rejected by the server's policy.
+	RejectedDomain = "rejected.test"
+	// UnknownDomain has no mailboxes.
+	UnknownDomain = "unknown.test"
+)
 
 var codePattern = regexp.MustCompile(`code is (\d{6})\b`)
 
@@ -92,6 +97,9 @@ func (*session) Mail(string, *smtp.MailOptions) error { return nil }
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	if strings.HasSuffix(recipient, "@"+RejectedDomain) {
+		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 7, 1}, Message: "no relay to " + recipient}
+	}
+	if strings.HasSuffix(recipient, "@"+UnknownDomain) {
 		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "no mailbox " + recipient}
 	}
 	s.message.Recipients = append(s.message.Recipients, recipient)
