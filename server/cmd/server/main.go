@@ -16,6 +16,7 @@ import (
 
 	"rimeline/server/internal/app"
 	"rimeline/server/internal/config"
+	"rimeline/server/internal/gazetteer"
 )
 
 // defaultGCPercent replaces Go's 100, which doubles the memory. The heap is mostly arrays without pointers,
@@ -26,6 +27,8 @@ func main() {
 	if os.Getenv("GOGC") == "" {
 		debug.SetGCPercent(defaultGCPercent)
 	}
+	// The index is built in the background, so that forecasts are served without that delay.
+	go gazetteer.Load() //nolint:errcheck // Load returns the same error to every handler that calls it.
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := run(ctx, env.ToMap(os.Environ()), logger)

@@ -13,6 +13,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"rimeline/server/internal/config"
+	"rimeline/server/internal/gazetteer"
 	"rimeline/server/internal/httpapi"
 	"rimeline/server/internal/postgres"
 )
@@ -60,7 +61,7 @@ func wireHandlers(options Options, database *postgres.Database) (httpapi.Handler
 	return httpapi.Handlers{
 		HealthHandlers:   &httpapi.HealthHandlers{Database: database},
 		ForecastHandlers: wireForecast(options, weather, accounts.observations),
-		SearchHandlers:   wireSearch(),
+		SearchHandlers:   &httpapi.SearchHandlers{LoadIndex: gazetteer.Load},
 		AccountHandlers:  accounts.handlers,
 	}, accounts.workers, nil
 }

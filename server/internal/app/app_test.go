@@ -33,7 +33,9 @@ func TestServerRecoversFromADatabaseOutage(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			proxy := faultproxy.Start(t, postgrestest.NewDatabase(t))
-			server, _ := apitest.StartWithProvider(t, func(server *apitest.Server) { server.Config.DatabaseURL = proxy.URL })
+			server, _ := apitest.StartWithProvider(t, apitest.LoadGazetteer, func(server *apitest.Server) {
+				server.Config.DatabaseURL = proxy.URL
+			})
 			expected := server.GetRun(t, storedPlaceQuery)
 
 			injectFault(proxy)

@@ -54,8 +54,8 @@ func (l nameList) iterateNames() iter.Seq2[int32, string] {
 	}
 }
 
-// Nearest returns the place with the shortest great-circle distance to position.
-func (x *Index) Nearest(position geo.Position) (entry Entry, distanceKm float64) {
+// FindNearest returns the place with the shortest great-circle distance to position.
+func (x *Index) FindNearest(position geo.Position) (entry Entry, distanceKm float64) {
 	entry = x.buildEntry(x.placeTree.findNearest(position), 0)
 	return entry, geo.DistanceKm(position, entry.Position)
 }

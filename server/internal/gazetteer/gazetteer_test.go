@@ -15,7 +15,7 @@ func TestNearestReturnsThePlaceAndItsDistance(t *testing.T) {
 	index := loadIndex(t)
 	expected := index.Search("Yellowknife")[0]
 
-	entry, distanceKm := index.Nearest(geo.Position{Lat: expected.Position.Lat + 0.1, Lon: expected.Position.Lon})
+	entry, distanceKm := index.FindNearest(geo.Position{Lat: expected.Position.Lat + 0.1, Lon: expected.Position.Lon})
 
 	assert.Equal(t, expected, entry)
 	assert.InDelta(t, 0.1*kmPerDegree, distanceKm, 0.001)
@@ -47,7 +47,7 @@ func TestNearestAgreesWithALinearScan(t *testing.T) {
 			expectedKm = min(expectedKm, geo.DistanceKm(position, place.position))
 		}
 
-		_, distanceKm := index.Nearest(position)
+		_, distanceKm := index.FindNearest(position)
 
 		assert.InDelta(t, expectedKm, distanceKm, 1e-6, "position %v", position)
 	}

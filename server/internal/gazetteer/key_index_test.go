@@ -5,7 +5,11 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
+
+	"rimeline/server/internal/rapidtest"
 )
+
+func TestMain(m *testing.M) { rapidtest.RunWithFixedSeed(m) }
 
 // isOneEditApart reports whether the Damerau-Levenshtein distance of two ASCII strings is 1.
 func isOneEditApart(a, b string) bool {

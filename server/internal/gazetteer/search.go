@@ -51,7 +51,7 @@ func (x *Index) Search(query string) []Entry {
 		if !isInRange(position) {
 			return nil
 		}
-		entry, _ := x.Nearest(position)
+		entry, _ := x.FindNearest(position)
 		entry.Position = position
 		return []Entry{entry}
 	}

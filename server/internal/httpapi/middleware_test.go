@@ -12,7 +12,7 @@ import (
 	"rimeline/server/internal/apitest"
 )
 
-const nearestPlacePath = "/places/nearest?lat=59.9139&lon=10.7522"
+const nearbyPath = "/observations?lat=59.9139&lon=10.7522"
 
 func limitToOneRequestPerMinute(server *apitest.Server) { server.Config.RateLimitPerMinute = 1 }
 
@@ -20,21 +20,21 @@ func TestRateLimitEndsAfterRetryAfter(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t, func(server *apitest.Server) { server.Config.RateLimitPerMinute = 3 })
 	for range 3 {
-		require.Equal(t, http.StatusOK, server.Get(t, nearestPlacePath).Status)
+		require.Equal(t, http.StatusOK, server.Get(t, nearbyPath).Status)
 	}
 
-	limited := server.Get(t, nearestPlacePath)
+	limited := server.Get(t, nearbyPath)
 	server.Clock.Advance(20 * time.Second)
 
 	assert.Equal(t, http.StatusTooManyRequests, limited.Status)
 	assert.Equal(t, "20", limited.Header.Get("Retry-After"))
-	assert.Equal(t, http.StatusOK, server.Get(t, nearestPlacePath).Status)
+	assert.Equal(t, http.StatusOK, server.Get(t, nearbyPath).Status)
 }
 
 func TestHealthCheckIsNotRateLimited(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t, limitToOneRequestPerMinute)
-	server.Get(t, nearestPlacePath)
+	server.Get(t, nearbyPath)
 
 	assert.Equal(t, http.StatusOK, server.Get(t, "/healthz").Status)
 }
@@ -59,7 +59,7 @@ func TestClientIsIdentifiedThroughTrustedProxiesOnly(t *testing.T) {
 				server.Config.TrustedProxies = testCase.trustedProxies
 			})
 			getStatus := func(forwardedFor string) int {
-				return server.Send(t, apitest.Request{Path: nearestPlacePath, Header: http.Header{"X-Forwarded-For": {forwardedFor}}}).Status
+				return server.Send(t, apitest.Request{Path: nearbyPath, Header: http.Header{"X-Forwarded-For": {forwardedFor}}}).Status
 			}
 
 			require.Equal(t, http.StatusOK, getStatus(testCase.first))
@@ -74,8 +74,8 @@ func TestCORSExposesRetryAfterToConfiguredOriginsOnly(t *testing.T) {
 		server.Config.CORSOrigins = []string{"https://app.test"}
 	})
 
-	other := server.Send(t, apitest.Request{Path: nearestPlacePath, Header: http.Header{"Origin": {"https://other.test"}}})
-	limited := server.Send(t, apitest.Request{Path: nearestPlacePath, Header: http.Header{"Origin": {"https://app.test"}}})
+	other := server.Send(t, apitest.Request{Path: nearbyPath, Header: http.Header{"Origin": {"https://other.test"}}})
+	limited := server.Send(t, apitest.Request{Path: nearbyPath, Header: http.Header{"Origin": {"https://app.test"}}})
 
 	assert.Empty(t, other.Header.Get("Access-Control-Allow-Origin"))
 	assert.Equal(t, http.StatusTooManyRequests, limited.Status)
@@ -104,11 +104,11 @@ func TestRequestIsLoggedOnceWithoutItsQuery(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t, func(server *apitest.Server) { server.Config.OpenMeteoAPIKey = "hunter2" })
 
-	server.Get(t, nearestPlacePath)
+	server.Get(t, nearbyPath)
 	server.Get(t, "/forecast?lat=78.2232&lon=115.6469")
 
 	logs := server.GetLogs()
-	assert.Equal(t, 1, strings.Count(logs, `"route":"/places/nearest","status":200`))
+	assert.Equal(t, 1, strings.Count(logs, `"route":"/observations","status":200`))
 	assert.Equal(t, 1, strings.Count(logs, `"route":"/forecast","status":503`))
 	for _, secret := range []string{"lat=", "78.22", "115.6", "hunter2"} {
 		assert.NotContains(t, logs, secret)

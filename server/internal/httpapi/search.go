@@ -40,7 +40,7 @@ func (h *SearchHandlers) GetNearestPlace(_ context.Context, request oapi.GetNear
 	if err != nil {
 		return nil, err
 	}
-	entry, distanceKm := index.Nearest(geo.Position{Lat: request.Params.Lat, Lon: request.Params.Lon})
+	entry, distanceKm := index.FindNearest(geo.Position{Lat: request.Params.Lat, Lon: request.Params.Lon})
 	return oapi.GetNearestPlace200JSONResponse{
 		Name:       entry.Name,
 		Lat:        entry.Position.Lat,

@@ -10,17 +10,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"rimeline/server/internal/apitest"
-	"rimeline/server/internal/gazetteer"
 	"rimeline/server/internal/httpapi/oapi"
 )
-
-// startSearchServer waits for the index, whose build can outlast a request's timeout under -race.
-func startSearchServer(t *testing.T) *apitest.Server {
-	t.Helper()
-	_, err := gazetteer.Load()
-	require.NoError(t, err)
-	return apitest.Start(t)
-}
 
 func getSearchResponse(t *testing.T, server *apitest.Server, query string) apitest.Response {
 	t.Helper()
@@ -35,7 +26,7 @@ func searchPlaces(t *testing.T, server *apitest.Server, query string) []oapi.Gaz
 func TestSearchReturnsNamePositionRegionAndCountry(t *testing.T) {
 	t.Parallel()
 
-	entries := searchPlaces(t, startSearchServer(t), "tromso")
+	entries := searchPlaces(t, apitest.Start(t, apitest.LoadGazetteer), "tromso")
 
 	require.NotEmpty(t, entries)
 	assert.Equal(t, "Tromsø", entries[0].Name)
@@ -48,13 +39,13 @@ func TestSearchReturnsNamePositionRegionAndCountry(t *testing.T) {
 func TestSearchReturnsAtMostTwentyEntries(t *testing.T) {
 	t.Parallel()
 
-	assert.Len(t, searchPlaces(t, startSearchServer(t), "s"), 20)
+	assert.Len(t, searchPlaces(t, apitest.Start(t, apitest.LoadGazetteer), "s"), 20)
 }
 
 func TestSearchReturnsPastedCoordinatesUnderTheNearestName(t *testing.T) {
 	t.Parallel()
 
-	entries := searchPlaces(t, startSearchServer(t), "61,1234; 10,4567")
+	entries := searchPlaces(t, apitest.Start(t, apitest.LoadGazetteer), "61,1234; 10,4567")
 
 	expected := oapi.GazetteerEntry{Name: "Lillehammer", Lat: 61.1234, Lon: 10.4567, Region: "Innlandet", Country: "Norway"}
 	assert.Equal(t, []oapi.GazetteerEntry{expected}, entries)
@@ -62,7 +53,7 @@ func TestSearchReturnsPastedCoordinatesUnderTheNearestName(t *testing.T) {
 
 func TestSearchReturnsAnEmptyArrayWithoutAMatch(t *testing.T) {
 	t.Parallel()
-	server := startSearchServer(t)
+	server := apitest.Start(t, apitest.LoadGazetteer)
 
 	for _, query := range []string{"", "  ", "zzzzqqqq", "%", "95, 10"} {
 		response := getSearchResponse(t, server, query)
@@ -74,7 +65,7 @@ func TestSearchReturnsAnEmptyArrayWithoutAMatch(t *testing.T) {
 
 func TestSearchLimitsTheQueryToOneHundredCharacters(t *testing.T) {
 	t.Parallel()
-	server := startSearchServer(t)
+	server := apitest.Start(t, apitest.LoadGazetteer)
 
 	assert.Empty(t, searchPlaces(t, server, strings.Repeat("ø", 100)))
 	assert.Contains(t, apitest.DecodeFieldErrors(t, getSearchResponse(t, server, strings.Repeat("o", 101))), "q")
@@ -83,7 +74,7 @@ func TestSearchLimitsTheQueryToOneHundredCharacters(t *testing.T) {
 func TestNearestPlaceHasItsOwnPositionAndTheDistance(t *testing.T) {
 	t.Parallel()
 
-	response := startSearchServer(t).Get(t, "/places/nearest?lat=62.554&lon=-114.372")
+	response := apitest.Start(t, apitest.LoadGazetteer).Get(t, "/places/nearest?lat=62.554&lon=-114.372")
 
 	nearest := apitest.Decode[oapi.NearestPlace](t, response, http.StatusOK)
 	assert.Equal(t, "Yellowknife", nearest.Name)

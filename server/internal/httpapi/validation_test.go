@@ -41,7 +41,7 @@ func forEachInput(t *testing.T, check func(t *testing.T, client operationClient,
 	t.Helper()
 	document, err := openapi3.NewLoader().LoadFromData(api.Document)
 	require.NoError(t, err)
-	server := apitest.StartWithMail(t, apitest.UseDryWeather)
+	server := apitest.StartWithMail(t, apitest.UseDryWeather, apitest.LoadGazetteer)
 
 	for path, pathItem := range document.Paths.Map() {
 		for method, operation := range pathItem.Operations() {

@@ -1,9 +1,7 @@
 package observation_test
 
 import (
-	"encoding/json"
 	"fmt"
-	"io"
 	"net/http"
 	"os/exec"
 	"path/filepath"
@@ -41,7 +39,7 @@ func startWithDatabaseProxy(t *testing.T) (apitest.AccountServer, *faultproxy.Pr
 }
 
 // postDuringFault posts writeCount observations concurrently, calls injectFault after the fifth response,
-// and returns the ids by status.
+// and returns the ids by status. The last request waits for the fault, so at least one write fails.
 func postDuringFault(t *testing.T, server apitest.AccountServer, token string, injectFault func()) map[int][]uuid.UUID {
 	t.Helper()
 	client := &http.Client{Timeout: 30 * time.Second, Transport: &http.Transport{DisableKeepAlives: true}}
@@ -50,14 +48,18 @@ func postDuringFault(t *testing.T, server apitest.AccountServer, token string, i
 		mutex         sync.Mutex
 		responseCount int
 		idsByStatus   = map[int][]uuid.UUID{}
+		faultInjected = make(chan struct{})
 	)
-	for range writeCount {
+	for index := range writeCount {
 		id := uuid.New()
 		body := fmt.Sprintf(`{"id":%q,"lat":61,"lon":10,"observedAt":%q,"surfaceState":"ice"}`, id, server.Clock.Now().Format(time.RFC3339))
 		request, err := http.NewRequestWithContext(t.Context(), http.MethodPost, server.URL+"/observations", strings.NewReader(body))
 		require.NoError(t, err)
 		request.Header = http.Header{"Authorization": {"Bearer " + token}, "Content-Type": {"application/json"}}
 		group.Go(func() {
+			if index == writeCount-1 {
+				<-faultInjected
+			}
 			status := statusNoResponse
 			if response, err := client.Do(request); err == nil {
 				defer response.Body.Close()
@@ -68,6 +70,7 @@ func postDuringFault(t *testing.T, server apitest.AccountServer, token string, i
 			idsByStatus[status] = append(idsByStatus[status], id)
 			if responseCount++; responseCount == 5 {
 				injectFault()
+				close(faultInjected)
 			}
 		})
 	}
@@ -104,12 +107,9 @@ func startProcess(t *testing.T, executable string, cfg config.Config) (command *
 	require.NoError(t, command.Start())
 	t.Cleanup(func() { _ = command.Wait() })
 
-	var logEntry struct{ Address, Error string }
-	for decoder := json.NewDecoder(logs); logEntry.Address == ""; {
-		require.NoError(t, decoder.Decode(&logEntry), "last logged error: %s", logEntry.Error)
-	}
-	go func() { _, _ = io.Copy(io.Discard, logs) }()
-	return command, "http://" + logEntry.Address
+	origin, err = apitest.ReadOrigin(logs)
+	require.NoError(t, err)
+	return command, origin
 }
 
 func TestKillingTheServerDuringWritesLosesAndDoublesNothing(t *testing.T) {

@@ -8,8 +8,11 @@ import (
 	"pgregory.net/rapid"
 
 	"rimeline/server/internal/geo"
+	"rimeline/server/internal/rapidtest"
 	"rimeline/server/internal/surface"
 )
+
+func TestMain(m *testing.M) { rapidtest.RunWithFixedSeed(m) }
 
 func computeDestination(start geo.Position, bearingRadians, distanceKm float64) geo.Position {
 	const degreesPerRadian = 180 / math.Pi

@@ -43,5 +43,5 @@ func useQuota(tx *gorm.DB, useID uuid.UUID, allowance quota.Quota, now time.Time
 	if err := allowance.Check(useTimes, now); err != nil {
 		return err
 	}
-	return tx.Create(&quotaUse{ID: useID, QuotaKey: allowance.Key, UsedAt: now, ExpiresAt: now.Add(allowance.LongestWindow())}).Error
+	return tx.Create(&quotaUse{ID: useID, QuotaKey: allowance.Key, UsedAt: now, ExpiresAt: now.Add(allowance.GetLongestWindow())}).Error
 }

@@ -35,8 +35,8 @@ func (q Quota) Check(useTimes []time.Time, now time.Time) error {
 	return nil
 }
 
-// LongestWindow returns how long a use counts toward any limit.
-func (q Quota) LongestWindow() time.Duration {
+// GetLongestWindow returns how long a use counts toward any limit.
+func (q Quota) GetLongestWindow() time.Duration {
 	var longest time.Duration
 	for _, limit := range q.Limits {
 		longest = max(longest, limit.Window)

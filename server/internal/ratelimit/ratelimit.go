@@ -1,4 +1,4 @@
-// Package ratelimit limits how often and how concurrently one client uses a resource, per process.
+// Package ratelimit limits how often one client uses a resource, per process.
 package ratelimit
 
 import (

@@ -1,8 +1,6 @@
 package surface_test
 
 import (
-	"flag"
-	"log"
 	"math"
 	"math/rand/v2"
 	"slices"
@@ -12,16 +10,11 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"rimeline/server/internal/rapidtest"
 	"rimeline/server/internal/surface"
 )
 
-// TestMain fixes rapid's seed. Pass -rapid.seed=0 for a random one.
-func TestMain(m *testing.M) {
-	if err := flag.Set("rapid.seed", "1"); err != nil {
-		log.Fatal(err)
-	}
-	m.Run()
-}
+func TestMain(m *testing.M) { rapidtest.RunWithFixedSeed(m) }
 
 // drawRandom returns a generator for bulk data, which rapid would be slow to draw value by value.
 func drawRandom(t *rapid.T, label string) *rand.Rand {
