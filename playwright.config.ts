@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { loadEnvironment } from './dev/services/environment.ts';
 import { getLaunchOptions } from './e2e/support/chromium.ts';
+import { TEST_TIMEOUT_MS } from './e2e/support/clock.ts';
 
 loadEnvironment();
 
@@ -22,7 +23,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'e2e/{benchmarks,screenshots}/**', timeout: 90_000 },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: 'e2e/{benchmarks,screenshots}/**',
+      timeout: TEST_TIMEOUT_MS,
+    },
     { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 600_000, workers: 1 },
     {
       name: 'screenshots',

@@ -7,6 +7,7 @@ import {
   fetchForecast,
   getStep,
   goOffline,
+  LILLEHAMMER,
   openApp,
   test,
 } from './support/index.ts';
@@ -34,7 +35,7 @@ function getStatusCard(page: Page): Locator {
 test('acceptance 1: a fresh install loads the current place and shows Summary', async ({
   page,
 }) => {
-  await openApp(page, { lat: 61.1153, lon: 10.4662 });
+  await openApp(page, LILLEHAMMER);
 
   await expect(page.getByRole('heading', { name: 'Next 16 days' })).toBeVisible();
   await expect(page.getByText(/^Lillehammer · /)).toBeVisible();

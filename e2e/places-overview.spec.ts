@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { min } from 'd3-array';
 
+import { HOUR_MS } from '../src/constants/time.ts';
 import { selectTab, signInByPassword, TEST_PASSWORD } from './support/account.ts';
 import { shiftClock } from './support/clock.ts';
 import { pressButton } from './support/home.ts';
@@ -18,6 +19,7 @@ import {
 import {
   createSites,
   getOverviewRow,
+  openOverview,
   pressRowAction,
   renamePlace,
   seedPlaces,
@@ -25,7 +27,6 @@ import {
   type Site,
 } from './support/places.ts';
 
-const HOUR_MS = 3_600_000;
 const HAZARD_PATTERN = /(ice|Frost|Snow) (now|from)/;
 
 interface SiteForecast {
@@ -51,12 +52,6 @@ async function fetchSiteForecast(site: Site, nowMs: number): Promise<SiteForecas
     startText: hazardStartMs === nowMs ? ' now' : String.raw` from (\w+ )?${clockText}`,
     roadLowText: `road low ${roadLowC.toFixed(1).replace('-', '−')} °C`,
   };
-}
-
-async function openOverview(page: Page, sites: readonly Site[]): Promise<void> {
-  await seedPlaces(page, sites);
-  await openApp(page, null, '/places');
-  await waitForOverview(page);
 }
 
 async function signIn(page: Page, email: string): Promise<void> {

@@ -4,10 +4,10 @@ import { createPosition, expect, openApp, test } from './support/index.ts';
 import {
   createSites,
   getOverviewRow,
+  openOverview,
   pressRowAction,
   renamePlace,
   searchPlace,
-  seedPlaces,
 } from './support/places.ts';
 
 test('acceptance 2: denied location without saved places shows the place search', async ({
@@ -75,8 +75,7 @@ test('place search: choosing a result twice loads it and saves it once', async (
 });
 
 test('saved places: a rename, a deletion and an undo survive a restart', async ({ page }) => {
-  await seedPlaces(page, createSites(2));
-  await openApp(page, null, '/places');
+  await openOverview(page, createSites(2));
 
   await renamePlace(page, 'Site 01', 'Depot north');
   await pressRowAction(page, 'Site 02', 'Delete');

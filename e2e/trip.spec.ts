@@ -1,3 +1,4 @@
+import { formatStepTime } from './support/clock.ts';
 import { pressButton } from './support/home.ts';
 import { expect, fetchForecast, getStep, goOffline, test } from './support/index.ts';
 import {
@@ -14,32 +15,38 @@ import {
 } from './support/trip.ts';
 
 test('trip: shows the road at each stop at its arrival time', async ({ page }) => {
+  const step = getStep(await fetchForecast(HAMMERFEST), 1, 3);
   await planTrip(page, [HAMMERFEST, KAUTOKEINO]);
   await addStop(page, 'Add a stop between Hammerfest and Kautokeino', ALTA);
 
-  await setDeparture(page, getStep(await fetchForecast(HAMMERFEST), 1, 3), 10);
+  await setDeparture(page, step, 10);
 
   await expect(page.getByTestId('trip-verdict')).toContainText(
     /^Slippery at . of 3 stopsBlack ice/,
   );
   await expect(page.getByTestId('trip-stop')).toHaveText([
-    /^Hammerfest03:10Black iceTomorrowRoad−1\.0 °CGusts.+Visibility/,
-    /^Alta04:38Black ice/,
-    /^Kautokeino06:37/,
+    new RegExp(
+      String.raw`^Hammerfest${formatStepTime(step, 10)}Black iceTomorrowRoad−1\.0 °CGusts.+Visibility`,
+    ),
+    new RegExp(`^Alta${formatStepTime(step, 10 + 88)}Black ice`),
+    new RegExp(`^Kautokeino${formatStepTime(step, 10 + 88 + 119)}`),
   ]);
 });
 
 test('trip: an edited leg sets the local arrival time in another time zone', async ({ page }) => {
+  const step = getStep(await fetchForecast(KAUTOKEINO), 3, 9);
   await planTrip(page, [KAUTOKEINO, MUONIO]);
-  await setDeparture(page, getStep(await fetchForecast(KAUTOKEINO), 3, 9));
+  await setDeparture(page, step);
 
   await page.getByRole('button', { name: /^Driving time to Muonio: .+, estimate/ }).click();
   await page.getByRole('textbox', { name: 'Time to Muonio' }).fill('2,5 h');
   await pressButton(page, 'Done');
 
   await expect(page.getByTestId('trip-stop')).toHaveText([
-    /^Kautokeino09:00.+UTC\+[12]/,
-    /^Muonio12:30.+UTC\+[23].+Strong gusts 24 m\/s.*Outlook/,
+    new RegExp(String.raw`^Kautokeino${formatStepTime(step, 0)}.+UTC\+[12]`),
+    new RegExp(
+      String.raw`^Muonio${formatStepTime(step, 150 + 60)}.+UTC\+[23].+Strong gusts 24 m/s.*Outlook`,
+    ),
   ]);
 });
 
@@ -85,9 +92,13 @@ test('trip: a stop without data never counts as safe, and a retry loads it', asy
 });
 
 test('trip: the last trip opens offline after a restart', async ({ page }) => {
-  const expectedStops = [/^Hammerfest03:00Black ice/, /^Alta04:28Black ice/];
+  const step = getStep(await fetchForecast(HAMMERFEST), 1, 3);
+  const expectedStops = [
+    new RegExp(`^Hammerfest${formatStepTime(step, 0)}Black ice`),
+    new RegExp(`^Alta${formatStepTime(step, 88)}Black ice`),
+  ];
   await planTrip(page, [HAMMERFEST, ALTA]);
-  await setDeparture(page, getStep(await fetchForecast(HAMMERFEST), 1, 3));
+  await setDeparture(page, step);
   await expect(page.getByTestId('trip-stop')).toHaveText(expectedStops);
 
   await goOffline(page);

@@ -1,17 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { selectDiagramStep } from '../support/diagram.ts';
+import { BLACK_ICE_INDEX, selectDiagramStep } from '../support/diagram.ts';
 import {
   captureScreen,
   expect,
   fetchForecast,
   goOffline,
+  LILLEHAMMER,
   openApp,
   test,
 } from '../support/index.ts';
 
-const LILLEHAMMER = { lat: 61.1153, lon: 10.4662 };
-const BLACK_ICE_INDEX = 9;
 const STORM_INDEX = 28;
 const LAST_INDEX = 127;
 

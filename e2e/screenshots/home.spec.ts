@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { DAY_MS } from '../../src/constants/time.ts';
+import { shiftClock } from '../support/clock.ts';
 import { findStep, openHome, pressButton, selectStep } from '../support/home.ts';
 import {
   captureScreen,
@@ -7,13 +9,12 @@ import {
   fetchForecast,
   getStep,
   goOffline,
+  LILLEHAMMER,
   openApp,
   test,
 } from '../support/index.ts';
 
-const LILLEHAMMER = { lat: 61.1153, lon: 10.4662 };
 const FORECAST_URL = '**/api/forecast*';
-const DAY_MS = 86_400_000;
 
 test.use({ reducedMotion: 'reduce' });
 
@@ -94,7 +95,7 @@ test('stored run', async ({ page }) => {
   await page.reload();
   await expect(page.getByText('Offline, updated')).toBeVisible();
   await captureScreen(page, 'home-offline');
-  await page.clock.setSystemTime(Date.now() + 17 * DAY_MS);
+  await shiftClock(page, 17 * DAY_MS);
   await page.reload();
   await expect(page.getByText('This forecast has expired')).toBeVisible();
   await captureScreen(page, 'home-expired');

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { HOUR_MS } from '../../src/constants/time.ts';
 import { shiftClock } from '../support/clock.ts';
 import { pressButton } from '../support/home.ts';
-import { captureScreen, expect, goOffline, openApp, test } from '../support/index.ts';
+import { captureScreen, expect, goOffline, LILLEHAMMER, openApp, test } from '../support/index.ts';
 import {
   createSites,
   pressRowAction,
@@ -11,7 +12,6 @@ import {
   waitForOverview,
 } from '../support/places.ts';
 
-const LILLEHAMMER = { lat: 61.1153, lon: 10.4662 };
 const SITES = [
   { name: 'Mjøsa bridge', lat: 60.9236, lon: 10.6705 },
   { name: 'Depot north', lat: 61.31, lon: 10.3 },
@@ -70,7 +70,7 @@ test('places overview', async ({ page }) => {
   await captureScreen(page, 'places-undo');
 
   await goOffline(page);
-  await shiftClock(page, 5 * 3_600_000);
+  await shiftClock(page, 5 * HOUR_MS);
   await page.reload();
   await expect(page.getByText('Offline. Showing saved forecasts.')).toBeVisible();
   await captureScreen(page, 'places-offline');

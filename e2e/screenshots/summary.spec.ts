@@ -1,6 +1,12 @@
-import { captureScreen, expect, fetchForecast, getStep, openApp, test } from '../support/index.ts';
-
-const LILLEHAMMER = { lat: 61.1153, lon: 10.4662 };
+import {
+  captureScreen,
+  expect,
+  fetchForecast,
+  getStep,
+  LILLEHAMMER,
+  openApp,
+  test,
+} from '../support/index.ts';
 
 test('intervals and wind', async ({ page }) => {
   await openApp(page, LILLEHAMMER);

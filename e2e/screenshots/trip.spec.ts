@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 
+import { HOUR_MS } from '../../src/constants/time.ts';
 import { openHome, pressButton } from '../support/home.ts';
 import {
   captureScreen,
@@ -76,7 +77,7 @@ test('trip with a stop without data', async ({ page }) => {
 });
 
 test('trip offline', async ({ page }) => {
-  const fetchedAt = new Date(Date.now() - 5 * 3_600_000).toISOString();
+  const fetchedAt = new Date(Date.now() - 5 * HOUR_MS).toISOString();
   const oldRun = { ...(await fetchForecast(ALTA)), fetchedAt };
   await page.route(matchForecastUrl(ALTA), (route) => route.fulfill({ json: oldRun }), {
     times: 1,

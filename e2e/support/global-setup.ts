@@ -59,6 +59,8 @@ async function startBackend(resources: AsyncDisposableStack): Promise<BackendUrl
       SMTP_URL: smtpSink.smtpUrl,
       OPEN_METEO_URL: openMeteo.url,
       FORECAST_SOURCE_NAME: SAMPLE_SOURCE_NAME,
+      // The sample weather is relative to today, so no cached response may outlive a midnight.
+      FORECAST_CACHE_TTL: '1ms',
       RATE_LIMIT_PER_MINUTE: '1000000',
     },
   });

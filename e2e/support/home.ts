@@ -1,10 +1,9 @@
-import { UTCDate } from '@date-fns/utc';
 import { expect, type Page } from '@playwright/test';
-import { format } from 'date-fns/format';
 
 import type { Position } from '../../dev/services/open-meteo/geography.ts';
 import type { Schemas } from './api.ts';
 import { openApp } from './app.ts';
+import { formatStepTime } from './clock.ts';
 
 const STEPS_PER_DAY = 8;
 
@@ -22,8 +21,7 @@ export async function openHome(page: Page, position: Position): Promise<void> {
 
 /** Returns the beginning of Home's label for `step`: "Sat 9 Jan · 03:00". */
 export function formatStepStart(step: Schemas['ForecastStep']): string {
-  const localMs = Date.parse(step.time) + step.utcOffsetSeconds * 1000;
-  return format(new UTCDate(localMs), 'EEE d MMM · HH:mm');
+  return formatStepTime(step, 0, 'EEE d MMM · HH:mm');
 }
 
 export async function readSelectedIndex(page: Page, run: Schemas['ForecastRun']): Promise<number> {

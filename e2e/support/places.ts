@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Position } from '../../dev/services/open-meteo/geography.ts';
+import { openApp } from './app.ts';
 import { pressButton } from './home.ts';
 
 export interface Site extends Position {
@@ -39,6 +40,12 @@ export async function waitForOverview(page: Page): Promise<void> {
   await expect(page.getByTestId('overview-row').first()).toBeVisible();
   await expect(page.getByText('Loading…', { exact: true })).toHaveCount(0);
   await expect(page.getByText('Earliest hazard first')).toBeVisible();
+}
+
+export async function openOverview(page: Page, sites: readonly Site[]): Promise<void> {
+  await seedPlaces(page, sites);
+  await openApp(page, null, '/places');
+  await waitForOverview(page);
 }
 
 export async function searchPlace(page: Page, query: string): Promise<void> {

@@ -7,6 +7,8 @@ import { cross, range } from 'd3-array';
 import { findCell, type Position } from '../../dev/services/open-meteo/geography.ts';
 import { buildScenario } from '../../dev/services/open-meteo/scenario.ts';
 
+export const LILLEHAMMER = { lat: 61.1153, lon: 10.4662 };
+
 /** A grid in the Europe/Oslo zone with at least 16 km between points. */
 const GRID = cross(range(60.3, 64.9, 0.15), range(12.3, 5, -0.35), (lat, lon) =>
   findCell({ lat, lon }),

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Position } from '../../dev/services/open-meteo/geography.ts';
 import type { Schemas } from './api.ts';
 import { openApp } from './app.ts';
+import { formatStepTime } from './clock.ts';
 import { pressButton } from './home.ts';
 
 type Town = Position & { name: string };
@@ -46,9 +47,8 @@ export async function setDeparture(
   step: Schemas['ForecastStep'],
   minuteCount = 0,
 ): Promise<void> {
-  const wallClockMs = Date.parse(step.time) + (step.utcOffsetSeconds + minuteCount * 60) * 1000;
   const field = page.getByLabel('Departure date and time');
-  await field.fill(new Date(wallClockMs).toISOString().slice(0, 16));
+  await field.fill(formatStepTime(step, minuteCount, "yyyy-MM-dd'T'HH:mm"));
   await field.blur();
 }
 
