@@ -7,35 +7,20 @@ import {
   RUN_START_MS,
   UNKNOWN_STEP,
 } from '@test/fixtures';
+import { createWordingContext, FROST_PERIOD, SNOW_PERIOD } from '@test/wording-fixtures';
 import { describe, expect, test } from 'vitest';
 
 import { DAY_MS, HOUR_MS } from '@/constants/time';
-import { createTimeFormatter } from '@/utils/time';
 
-import { DEFAULT_THRESHOLDS } from './alerts';
-import type { ForecastRun, HazardPeriod } from './forecast';
 import { getOverviewAxis, getSlotConditions } from './overview-axis';
 import { getOverviewStatus, getOverviewTreatment, type OverviewStatus } from './overview-status';
 import { getPlaceOverview, sortByNextHazard } from './place-overview';
-import type { WordingContext } from './wording-context';
 
-const FROST: Partial<HazardPeriod> = { type: 'frost', iceLevel: 'none' };
-const SNOW: Partial<HazardPeriod> = { type: 'snow', iceLevel: 'none' };
 const DENVER = { startMs: RUN_START_MS + 8 * HOUR_MS, everyStep: { utcOffsetSeconds: -7 * 3600 } };
-
-function createContext(run: ForecastRun, nowMs = NOW_MS): WordingContext {
-  return {
-    run,
-    nowMs,
-    time: createTimeFormatter(run, true),
-    units: 'metric',
-    thresholds: DEFAULT_THRESHOLDS,
-  };
-}
 
 function getStatus(options: Parameters<typeof createRun>[0], nowMs = NOW_MS): OverviewStatus {
   const run = createRun(options);
-  return getOverviewStatus(createContext(run, nowMs), getPlaceOverview(run, nowMs));
+  return getOverviewStatus(createWordingContext(run, { nowMs }), getPlaceOverview(run, nowMs));
 }
 
 describe('status on Friday at 14:00', () => {
@@ -45,38 +30,38 @@ describe('status on Friday at 14:00', () => {
     [
       'Black ice now',
       'Slippery until 21:00',
-      [createHazardPeriod(2, 6), createHazardPeriod(6, 7, FROST)],
+      [createHazardPeriod(2, 6), createHazardPeriod(6, 7, FROST_PERIOD)],
     ],
     [
       'Black ice now',
       'Slippery until Sat 00:00',
-      [createHazardPeriod(1, 8, SNOW), createHazardPeriod(3, 6)],
+      [createHazardPeriod(1, 8, SNOW_PERIOD), createHazardPeriod(3, 6)],
     ],
     [
       'Black ice from 21:00',
       'Slippery until Sat 03:00, again Sun 03:00',
-      [createHazardPeriod(7, 9), createHazardPeriod(17, 18, FROST)],
+      [createHazardPeriod(7, 9), createHazardPeriod(17, 18, FROST_PERIOD)],
     ],
     [
       'Frost from 18:00',
       'Then black ice from Sun 03:00',
       [
-        createHazardPeriod(6, 7, FROST),
-        createHazardPeriod(9, 10, SNOW),
+        createHazardPeriod(6, 7, FROST_PERIOD),
+        createHazardPeriod(9, 10, SNOW_PERIOD),
         createHazardPeriod(17, 18),
       ],
     ],
     [
       'Frost now',
       'Until 18:00, then black ice from Sat 03:00',
-      [createHazardPeriod(2, 6, FROST), createHazardPeriod(9, 10)],
+      [createHazardPeriod(2, 6, FROST_PERIOD), createHazardPeriod(9, 10)],
     ],
     [
       'Frost now',
       'Then black ice from 18:00',
-      [createHazardPeriod(2, 6, FROST), createHazardPeriod(6, 10)],
+      [createHazardPeriod(2, 6, FROST_PERIOD), createHazardPeriod(6, 10)],
     ],
-    ['Snow now', 'Slippery to the end of the forecast', [createHazardPeriod(0, 128, SNOW)]],
+    ['Snow now', 'Slippery to the end of the forecast', [createHazardPeriod(0, 128, SNOW_PERIOD)]],
     [
       'No ice, frost or snow',
       'Dry throughout',
@@ -146,20 +131,29 @@ test('the road low covers only the next 48 hours', () => {
 test('treatment covers the next hazard and a worse one', () => {
   const run = createRun({
     steps: { 7: { newSnowCm: 12 }, 16: { precipType: 'rain' } },
-    hazards: [createHazardPeriod(7, 9, SNOW), createHazardPeriod(17, 18)],
+    hazards: [createHazardPeriod(7, 9, SNOW_PERIOD), createHazardPeriod(17, 18)],
   });
-  expect(getOverviewTreatment(createContext(run), getPlaceOverview(run, NOW_MS), 2)).toEqual({
-    action: 'Treat by 19:00',
-    notes: ['Snow: 12 cm expected.', 'Black ice: treat by Sun 01:00. Rain may wash the salt off.'],
-  });
+  expect(getOverviewTreatment(createWordingContext(run), getPlaceOverview(run, NOW_MS), 2)).toEqual(
+    {
+      action: 'Treat by 19:00',
+      notes: [
+        'Snow: 12 cm expected.',
+        'Black ice: treat by Sun 01:00. Rain may wash the salt off.',
+      ],
+    },
+  );
 });
 
-test('sorts by earliest hazard, then missing data, then clear roads from the coldest', () => {
+test('sorts by earliest hazard, then old or missing data, then clear roads from the coldest', () => {
   const runs = {
     'ice now': createRun({ hazards: [createHazardPeriod(4, 6)] }),
-    'frost now': createRun({ hazards: [createHazardPeriod(0, 6, FROST)] }),
-    'frost tonight': createRun({ hazards: [createHazardPeriod(7, 9, FROST)] }),
+    'frost now': createRun({ hazards: [createHazardPeriod(0, 6, FROST_PERIOD)] }),
+    'frost tonight': createRun({ hazards: [createHazardPeriod(7, 9, FROST_PERIOD)] }),
     'ice tonight in Denver': createRun({ ...DENVER, steps: { 6: BLACK_ICE_STEP } }),
+    old: createRun({
+      fetchedAt: new Date(NOW_MS - 4 * DAY_MS).toISOString(),
+      everyStep: { surfaceTempMinC: 2 },
+    }),
     partial: createRun({ steps: { 12: UNKNOWN_STEP } }),
     'no run': null,
     cold: createRun({ everyStep: { surfaceTempMinC: 0.5 } }),

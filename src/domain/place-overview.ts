@@ -4,6 +4,7 @@ import { HOUR_MS } from '@/constants/time';
 
 import type { ForecastRun, ForecastStep } from './forecast';
 import { filterHazardsBetween, getHazards, type Hazard } from './hazards';
+import { isOutlook } from './outlook';
 import type { Place } from './place';
 import { getSeverity } from './road-condition';
 import { findStepAt, getStep, getStepStartMs, hasData, STEP_DURATION_MS } from './steps';
@@ -86,7 +87,8 @@ interface SortKey {
 function getSortKey(run: ForecastRun | null, nowMs: number): SortKey {
   const overview = run && getPlaceOverview(run, nowMs);
   const hazard = overview?.nextHazard;
-  const conditionWithoutHazard = overview?.missingFromMs === null ? 'dry' : 'unknown';
+  const isReliable = run && overview?.missingFromMs === null && !isOutlook(run, nowMs);
+  const conditionWithoutHazard = isReliable ? 'dry' : 'unknown';
   return {
     hazardStartMs: hazard ? Math.max(hazard.startMs, nowMs) : Infinity,
     severity: getSeverity(hazard?.condition ?? conditionWithoutHazard),
@@ -94,7 +96,7 @@ function getSortKey(run: ForecastRun | null, nowMs: number): SortKey {
   };
 }
 
-/** Sorts by earliest hazard, then worst, then coldest. Missing data comes before a clear road. */
+/** Sorts by earliest hazard, then worst, then coldest. Missing or old data comes before a clear road. */
 export function sortByNextHazard<Entry extends PlaceRun>(
   entries: readonly Entry[],
   nowMs: number,
