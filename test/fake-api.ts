@@ -44,6 +44,10 @@ export const fakeApi = {
   },
 };
 
+export function getPathId({ route }: FakeRequest): string {
+  return route.slice(route.lastIndexOf('/') + 1);
+}
+
 async function getFakeResponse(
   config: InternalAxiosRequestConfig<string | undefined>,
 ): Promise<FakeResponse> {

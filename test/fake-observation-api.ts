@@ -1,6 +1,6 @@
 import type { Observation, ObservationValues } from '@/domain/observation';
 
-import { fakeApi, type FakeRequest, type FakeResponse } from './fake-api';
+import { fakeApi, getPathId, type FakeRequest, type FakeResponse } from './fake-api';
 import { createRun, LILLEHAMMER, NOW_MS } from './fixtures';
 
 const CURRENT_STEP_INDEX = 4;
@@ -41,10 +41,6 @@ export function seedServerObservation(overrides: Partial<Observation>): void {
 
 export function listServerObservations(): Observation[] {
   return [...serverObservations.values()];
-}
-
-function getPathId({ route }: FakeRequest): string {
-  return route.slice(route.lastIndexOf('/') + 1);
 }
 
 /** Like the server, it keeps the first values of a repeated id. */

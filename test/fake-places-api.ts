@@ -1,6 +1,6 @@
 import type { AccountPlace } from '@/domain/place-merge';
 
-import { fakeApi, type FakeRequest, type FakeResponse } from './fake-api';
+import { fakeApi, getPathId, type FakeResponse } from './fake-api';
 import { getStepTime } from './fixtures';
 
 type Method = 'GET' | 'PUT' | 'DELETE';
@@ -36,22 +36,18 @@ export function installFakePlacesApi(): FakePlacesApi {
   fakeApi.setHandler('PUT /places/:id', (request) => {
     const place = {
       ...(request.body as AccountPlace),
-      id: getPlaceId(request),
+      id: getPathId(request),
       createdAt: getStepTime(0),
     };
     getPlaces(request.token).set(place.id, place);
     return sendResponse('PUT', { body: place });
   });
   fakeApi.setHandler('DELETE /places/:id', (request) => {
-    getPlaces(request.token).delete(getPlaceId(request));
+    getPlaces(request.token).delete(getPathId(request));
     return sendResponse('DELETE', { status: 204 });
   });
   return {
     getPlaces,
     interceptResponse: (method, interceptor) => interceptors.set(method, interceptor),
   };
-}
-
-function getPlaceId({ route }: FakeRequest): string {
-  return route.slice(route.lastIndexOf('/') + 1);
 }

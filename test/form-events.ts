@@ -7,7 +7,10 @@ export async function typeText(label: string, text: string): Promise<void> {
   await flushUpdates();
 }
 
-export async function pressRadio(name: string): Promise<void> {
-  await fireEvent.press(screen.getByRole('radio', { name }));
+export async function pressControl(
+  role: 'radio' | 'checkbox' | 'link',
+  name: string | RegExp,
+): Promise<void> {
+  await fireEvent.press(screen.getByRole(role, { name }));
   await flushUpdates();
 }

@@ -10,5 +10,4 @@ export type HazardPeriod = Schemas['HazardPeriod'];
 export type HazardType = Schemas['HazardType'];
 export type IceLevel = Schemas['IceLevel'];
 export type PrecipType = Schemas['PrecipType'];
-export type SurfaceState = Schemas['SurfaceState'];
 export type TempTrend = Schemas['TempTrend'];

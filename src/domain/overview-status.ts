@@ -122,7 +122,7 @@ export function getOverviewStatus(
   return getClearStatus(context, steps);
 }
 
-export interface OverviewTreatment {
+interface OverviewTreatment {
   /** "Treat by 19:00", for the next hazard. */
   action: string;
   notes: string[];

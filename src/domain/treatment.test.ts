@@ -1,11 +1,10 @@
 import { createHazardPeriod, createRun, NOW_MS, RUN_START_MS } from '@test/fixtures';
+import { createWordingContext, SNOW_PERIOD } from '@test/wording-fixtures';
 import { expect, test } from 'vitest';
 
 import { HOUR_MS } from '@/constants/time';
-import { createTimeFormatter } from '@/utils/time';
 import type { UnitSystem } from '@/utils/units';
 
-import { DEFAULT_THRESHOLDS } from './alerts';
 import type { ForecastStep, HazardPeriod } from './forecast';
 import { getHazards } from './hazards';
 import { getTreatment, type Treatment } from './treatment';
@@ -19,15 +18,13 @@ interface Scenario {
 }
 
 const RAIN: Partial<ForecastStep> = { precipMm: 1, precipType: 'rain' };
-const SNOW_PERIOD: Partial<HazardPeriod> = { type: 'snow', iceLevel: 'none', cause: 'snowfall' };
 const SNOW_STEPS = { 8: { newSnowCm: 5 }, 9: { newSnowCm: 7 }, 20: { newSnowCm: 30 } };
 
 /** Returns the treatment of a hazard from Saturday 00:00 to 09:00, seen on Friday at 14:00. */
 function getTestTreatment(scenario: Scenario = {}): Treatment | undefined {
   const { period, steps, nowMs = NOW_MS, leadHours = 2, units = 'metric' } = scenario;
   const run = createRun({ steps, hazards: [createHazardPeriod(8, 11, period)] });
-  const time = createTimeFormatter(run, true);
-  const context = { run, nowMs, time, units, thresholds: DEFAULT_THRESHOLDS };
+  const context = createWordingContext(run, { nowMs, units });
   return getHazards(run).map((hazard) => getTreatment(context, hazard, leadHours))[0];
 }
 

@@ -7,7 +7,7 @@ export const MINUTES_PER_HOUR = 60;
 
 const MAX_DURATION_HOURS = 72;
 export const MAX_DURATION_MINUTES = MAX_DURATION_HOURS * MINUTES_PER_HOUR;
-export const DURATION_INCREMENT_MINUTES = 15;
+const DURATION_INCREMENT_MINUTES = 15;
 
 /** A whole number without a unit is minutes above this value, and ambiguous up to it. */
 const MAX_AMBIGUOUS_NUMBER = 12;

@@ -1,11 +1,11 @@
 import { BLACK_ICE_STEP, createRun, NOW_MS, RUN_START_MS, UNKNOWN_STEP } from '@test/fixtures';
 import { scheduleTestStops } from '@test/trip-fixtures';
+import { FROST_STEP } from '@test/wording-fixtures';
 import { expect, test } from 'vitest';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 
 import { DEFAULT_THRESHOLDS } from './alerts';
-import type { ForecastStep } from './forecast';
 import {
   findSafestDeparture,
   rateDeparture,
@@ -15,7 +15,6 @@ import {
   type ScheduledStop,
 } from './trip-rating';
 
-const FROST_STEP: Partial<ForecastStep> = { surfaceState: 'frost', alerts: ['frost'] };
 const DRY_RUN = createRun();
 const ICY_RUN = createRun({ everyStep: BLACK_ICE_STEP });
 

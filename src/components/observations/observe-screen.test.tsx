@@ -14,7 +14,7 @@ import {
   serveObservations,
 } from '@test/fake-observation-api';
 import { createPlace, LILLEHAMMER, NOW_MS } from '@test/fixtures';
-import { pressRadio, typeText } from '@test/form-events';
+import { pressControl, typeText } from '@test/form-events';
 import {
   advanceTime,
   flushUpdates,
@@ -40,7 +40,7 @@ async function signInByCode(): Promise<void> {
 }
 
 async function submitSurface(name: string): Promise<void> {
-  await pressRadio(name);
+  await pressControl('radio', name);
   await pressButton('Submit');
 }
 
@@ -84,7 +84,7 @@ test('acceptance 7: after sign-in, "snow, 12 cm" corrects the current step and i
 
 test('a double tap on Submit stores one report, at the viewed place', async () => {
   await launchObserve();
-  await pressRadio('Snow');
+  await pressControl('radio', 'Snow');
   const button = screen.getByRole('button', { name: 'Submit' });
 
   await fireEvent.press(button);
@@ -109,7 +109,7 @@ test('consecutive reports are separate observations', async () => {
 
 test('an untouched time is the moment of Submit', async () => {
   await launchObserve();
-  await pressRadio('Ice');
+  await pressControl('radio', 'Ice');
   jest.setSystemTime(NOW_MS + 45 * MINUTE_MS);
 
   await pressButton('Submit');
@@ -143,7 +143,7 @@ test('a typed measurement keeps its meaning when the units change', async () => 
   await typeText('Road temperature', '-5');
 
   await navigateTo('/settings');
-  await pressRadio('Imperial');
+  await pressControl('radio', 'Imperial');
   await navigateTo('/observe');
 
   expect(screen.getByHintText('In °F')).toHaveDisplayValue('23');

@@ -1,4 +1,5 @@
 import { setRegion } from '@test/fake-device';
+import { pressControl, typeText } from '@test/form-events';
 import {
   advanceTime,
   flushUpdates,
@@ -24,18 +25,10 @@ async function openSettings(): Promise<void> {
   await navigateTo('/settings');
 }
 
-async function pressControl(
-  role: 'radio' | 'checkbox' | 'link',
-  name: string | RegExp,
-): Promise<void> {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
-
 /** Replaces the field's text one character at a time, and waits for a delayed error. */
-async function typeText(label: string, text: string): Promise<void> {
+async function typeByCharacter(label: string, text: string): Promise<void> {
   for (let length = 0; length <= text.length; length += 1)
-    await fireEvent.changeText(screen.getByLabelText(label), text.slice(0, length));
+    await typeText(label, text.slice(0, length));
   await advanceTime(1000);
 }
 
@@ -50,7 +43,7 @@ test('settings persist across a restart', async () => {
   await fireEvent(screen.getByLabelText('Auto-update'), 'valueChange', false);
   await fireEvent(screen.getByLabelText('Road crew tools'), 'valueChange', true);
   await pressButton('Longer lead time');
-  await typeText('Gust threshold', '35');
+  await typeByCharacter('Gust threshold', '35');
   await screen.unmount();
 
   await openSettings();
@@ -83,7 +76,7 @@ test('ice and frost alerts are locked on', async () => {
 test('a threshold with a decimal comma is saved without a further tap', async () => {
   await openSettings();
 
-  await typeText('Surface water threshold', '0,5');
+  await typeByCharacter('Surface water threshold', '0,5');
 
   expect(readStoredSettings().thresholds.surfaceWater.value).toBe(0.5);
   expect(screen.queryByText(/The alert stays/)).not.toBeOnTheScreen();
@@ -96,7 +89,7 @@ test.each([
 ])('the gust threshold "%s" shows its error and saves no prefix', async (text, message) => {
   await openSettings();
 
-  await typeText('Gust threshold', text);
+  await typeByCharacter('Gust threshold', text);
 
   expect(screen.getByText(`${message} The alert stays at 20 m/s.`)).toBeOnTheScreen();
   expect(readStoredSettings().thresholds.gust.value).toBe(20);
@@ -104,10 +97,10 @@ test.each([
 
 test('an invalid edit keeps the value of the previous edit', async () => {
   await openSettings();
-  await typeText('Gust threshold', '15');
+  await typeByCharacter('Gust threshold', '15');
   await fireEvent(screen.getByLabelText('Gust threshold'), 'blur');
 
-  await typeText('Gust threshold', '99');
+  await typeByCharacter('Gust threshold', '99');
 
   expect(readStoredSettings().thresholds.gust.value).toBe(15);
 });
