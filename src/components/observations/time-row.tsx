@@ -11,7 +11,7 @@ import { formatObservedTime } from '@/domain/observation';
 import { MAX_OBSERVATION_AGE_MS, shiftObservedAt } from '@/domain/observation-form';
 import type { Position } from '@/domain/position';
 import { useNow } from '@/hooks/use-now';
-import { useColors } from '@/hooks/use-theme';
+import { useColors, useIsLargeText } from '@/hooks/use-theme';
 import { formatAge } from '@/utils/time';
 
 import type { ObservationControl } from './use-observation-form';
@@ -23,6 +23,11 @@ const INCREMENTS = [
   { label: '1 day', spokenLabel: '1 day', durationMs: DAY_MS },
 ];
 
+const DIRECTIONS = [
+  { factor: -1, sign: '−', adverb: 'earlier' },
+  { factor: 1, sign: '+', adverb: 'later' },
+];
+
 interface TimeRowProps {
   control: ObservationControl;
   position: Position | null;
@@ -31,6 +36,7 @@ interface TimeRowProps {
 /** Shows when the road was seen. It expands to step buttons, which work with gloves, unlike a picker wheel. */
 export function TimeRow({ control, position }: TimeRowProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const nowMs = useNow();
   const time = usePositionTimeFormatter(position);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -59,27 +65,22 @@ export function TimeRow({ control, position }: TimeRowProps): ReactNode {
       />
       {isExpanded && (
         <View style={styles.buttons}>
-          {INCREMENTS.map(({ label, spokenLabel, durationMs }) => (
-            <Button
-              key={label}
-              label={`−${label}`}
-              aria-label={`${spokenLabel} earlier`}
-              aria-valuetext={subtitle}
-              disabled={nowMs - (timeMs - durationMs) >= MAX_OBSERVATION_AGE_MS}
-              style={styles.button}
-              onPress={() => onChange(shiftObservedAt(value, -durationMs, nowMs))}
-            />
-          ))}
-          {INCREMENTS.map(({ label, spokenLabel, durationMs }) => (
-            <Button
-              key={label}
-              label={`+${label}`}
-              aria-label={`${spokenLabel} later`}
-              aria-valuetext={subtitle}
-              disabled={isNow}
-              style={styles.button}
-              onPress={() => onChange(shiftObservedAt(value, durationMs, nowMs))}
-            />
+          {DIRECTIONS.map(({ factor, sign, adverb }) => (
+            <View key={factor} style={isLargeText ? styles.column : styles.row}>
+              {INCREMENTS.map(({ label, spokenLabel, durationMs }) => (
+                <Button
+                  key={label}
+                  label={`${sign}${label}`}
+                  aria-label={`${spokenLabel} ${adverb}`}
+                  aria-valuetext={subtitle}
+                  disabled={
+                    factor > 0 ? isNow : nowMs - timeMs + durationMs >= MAX_OBSERVATION_AGE_MS
+                  }
+                  style={[styles.button, !isLargeText && styles.equalWidth]}
+                  onPress={() => onChange(shiftObservedAt(value, factor * durationMs, nowMs))}
+                />
+              ))}
+            </View>
           ))}
           <Button
             label="Set to now"
@@ -101,5 +102,8 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     paddingHorizontal: SPACING.md,
   },
-  button: { flexBasis: '30%', flexGrow: 1, paddingHorizontal: SPACING.xs },
+  row: { flexDirection: 'row', gap: 6, width: '100%' },
+  column: { flexBasis: '45%', flexGrow: 1, gap: 6 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  equalWidth: { flexBasis: 0 },
 });
