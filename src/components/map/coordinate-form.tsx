@@ -49,7 +49,8 @@ export function CoordinateForm({
               <NumberField
                 label={label}
                 hint={hint}
-                unit="degrees"
+                unit="°"
+                accessibilityHint="In degrees"
                 isSigned
                 {...getTextFieldProps(controller)}
               />

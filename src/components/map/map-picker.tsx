@@ -14,7 +14,7 @@ import type { Position } from '@/domain/position';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useIsOffline } from '@/hooks/use-connection';
 import { useServices, useStore } from '@/hooks/use-services';
-import { useColors } from '@/hooks/use-theme';
+import { useColors, useIsLargeText } from '@/hooks/use-theme';
 import { getViewedPlace } from '@/services/place-loading';
 import { namePosition } from '@/services/place-queries';
 
@@ -42,6 +42,7 @@ export function MapPicker({
   const { MapView } = services.adapters;
   const { places } = useStore(services.savedPlaces);
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const isOffline = useIsOffline();
   const { status, reportLoad, reportError, dismissTileError, retryLoad } = useMapStatus();
   const [center, setCenter] = useState<Position | null>(() => getViewedPlace(services));
@@ -51,6 +52,7 @@ export function MapPicker({
     mutationFn: (position: Position) => namePosition(services, position),
   });
 
+  const openForm = (): void => setIsFormOpen(true);
   useAndroidBack(isFormOpen, () => setIsFormOpen(false));
 
   function confirmPosition(position: Position | null): void {
@@ -127,11 +129,11 @@ export function MapPicker({
           </View>
         </View>
         <PinPanel pin={pin}>
-          <Button
-            label="Coordinates"
-            style={styles.secondaryButton}
-            onPress={() => setIsFormOpen(true)}
-          />
+          {isLargeText ? (
+            <IconButton icon="edit" label="Coordinates" onPress={openForm} />
+          ) : (
+            <Button label="Coordinates" style={styles.secondaryButton} onPress={openForm} />
+          )}
           <Button
             variant="primary"
             label={confirmLabel}

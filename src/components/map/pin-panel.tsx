@@ -61,5 +61,5 @@ export function PinPanel({
 const styles = StyleSheet.create({
   panel: { borderTopWidth: OUTLINE_WIDTH, flexGrow: 0, maxHeight: '55%' },
   content: { gap: SPACING.md, padding: GUTTER },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  buttons: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });
