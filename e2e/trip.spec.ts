@@ -34,18 +34,19 @@ test('trip: shows the road at each stop at its arrival time', async ({ page }) =
 });
 
 test('trip: an edited leg sets the local arrival time in another time zone', async ({ page }) => {
-  const step = getStep(await fetchForecast(KAUTOKEINO), 3, 9);
+  // The storm is placed by Muonio's date, which changes an hour before Kautokeino's.
+  const stormStep = getStep(await fetchForecast(MUONIO), 3, 12);
   await planTrip(page, [KAUTOKEINO, MUONIO]);
-  await setDeparture(page, step);
+  await setDeparture(page, stormStep, -180);
 
   await page.getByRole('button', { name: /^Driving time to Muonio: .+, estimate/ }).click();
   await page.getByRole('textbox', { name: 'Time to Muonio' }).fill('2,5 h');
   await pressButton(page, 'Done');
 
   await expect(page.getByTestId('trip-stop')).toHaveText([
-    new RegExp(String.raw`^Kautokeino${formatStepTime(step, 0)}.+UTC\+[12]`),
+    new RegExp(String.raw`^Kautokeino${formatStepTime(stormStep, -180)}.+UTC\+[12]`),
     new RegExp(
-      String.raw`^Muonio${formatStepTime(step, 150 + 60)}.+UTC\+[23].+Strong gusts 24 m/s.*Outlook`,
+      String.raw`^Muonio${formatStepTime(stormStep, 30)}.+UTC\+[23].+Strong gusts 24 m/s.*Outlook`,
     ),
   ]);
 });

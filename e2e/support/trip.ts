@@ -41,7 +41,7 @@ export async function planTrip(page: Page, towns: readonly Town[]): Promise<void
     await addStop(page, buttonNames[index] ?? 'Add a stop at the end', town);
 }
 
-/** Sets the departure to `minuteCount` minutes after the start of a step of the first stop. */
+/** Sets the departure field to the clock time `minuteCount` minutes after the start of `step`. */
 export async function setDeparture(
   page: Page,
   step: Schemas['ForecastStep'],
