@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
 import { OUTLINE_WIDTH, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-theme';
 
 /** A skeleton of the status card. Its children take the place of the three values. */
@@ -13,11 +14,11 @@ export function PendingCard({
   children,
 }: PropsWithChildren<{ caption: string }>): ReactNode {
   const colors = useColors();
+  useAnnouncement(caption);
   return (
     <Card isPadded={false}>
       <View
         aria-busy
-        aria-live="polite"
         style={[styles.band, { backgroundColor: colors.subtleFill, borderColor: colors.outline }]}
       >
         <ActivityIndicator color={colors.text} />

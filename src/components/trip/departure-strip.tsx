@@ -82,7 +82,7 @@ export function DepartureStrip({
   const gesture = useScrubGesture('departure', selectDepartureAt);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         accessibilityRole="adjustable"
