@@ -1,6 +1,7 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
+import { isOutdated } from '@/domain/auto-update';
 import type { ForecastRun } from '@/domain/forecast';
 import type { Place } from '@/domain/place';
 import { getSelectedPlace } from '@/domain/place-selection';
@@ -41,6 +42,15 @@ function useRunQuery(place: Place | null, variant: RunVariant): UseQueryResult<F
   );
 }
 
+/** A refined run that fails to refresh must not hide the hazards of a much newer area run. */
+function isSuperseded(
+  { data, isError }: UseQueryResult<ForecastRun>,
+  areaRun: ForecastRun | null,
+): boolean {
+  if (!isError || !data || !areaRun) return false;
+  return isOutdated(data.fetchedAt, Date.parse(areaRun.fetchedAt));
+}
+
 /** Holds the only active observers of the viewed place's runs, so opening a screen fetches nothing. */
 export function ForecastProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
@@ -66,7 +76,7 @@ export function ForecastProvider({ children }: PropsWithChildren): ReactNode {
   const dropExpiredRun = (run?: ForecastRun): ForecastRun | null =>
     run && !isRunExpired(run, nowMs) ? run : null;
   const areaRun = dropExpiredRun(areaQuery.data);
-  const refinedRun = dropExpiredRun(refinedQuery.data);
+  const refinedRun = isSuperseded(refinedQuery, areaRun) ? null : dropExpiredRun(refinedQuery.data);
   const showsRefinedRun = refinement.variant === 'refined' && refinedRun !== null;
   const run = showsRefinedRun ? refinedRun : areaRun;
   const { data, isFetching, error } = showsRefinedRun ? refinedQuery : areaQuery;

@@ -60,6 +60,14 @@ function createQueryClient(): QueryClient {
   });
 }
 
+async function restoreViewedRuns(services: AppServices): Promise<void> {
+  const place = getViewedPlace(services);
+  if (!place) return;
+  await restoreStoredRun(services, place, 'area');
+  if (services.placeSelection.getState().refinement?.placeId === place.id)
+    await restoreStoredRun(services, place, 'refined');
+}
+
 /** Reads stored state, including the last viewed run, so that the first render shows a forecast. */
 export async function loadAppServices(environment: AppEnvironment): Promise<AppServices> {
   const failedSaves = createStore<FailedSaves>(new Map());
@@ -124,7 +132,6 @@ export async function loadAppServices(environment: AppEnvironment): Promise<AppS
     }),
   };
 
-  const viewedPlace = getViewedPlace(services);
-  if (viewedPlace) await restoreStoredRun(services, viewedPlace, 'area');
+  await restoreViewedRuns(services);
   return services;
 }

@@ -104,6 +104,30 @@ describe('Refine', () => {
     expect(screen.getByRole('heading', { name: 'Dry road' })).toBeOnTheScreen();
   });
 
+  test('shows the exact spot after reopening offline', async () => {
+    setRefineResponse({ body: REFINED_RUN });
+    await launchHome();
+    await pressButton('Refine here');
+
+    await relaunchOffline(2 * HOUR_MS);
+
+    expect(screen.getByRole('heading', { name: 'Black ice' })).toBeOnTheScreen();
+  });
+
+  test('shows a much newer area run when the exact spot fails to refresh', async () => {
+    setRefineResponse({ body: createRun({ refined: true }) });
+    await launchHome();
+    await pressButton('Refine here');
+    jest.setSystemTime(NOW_MS + 2 * HOUR_MS);
+    const areaRun = createRun({ fetchedAt: new Date().toISOString(), everyStep: BLACK_ICE_STEP });
+    fakeApi.setHandler('GET /forecast', () => ({ body: areaRun }));
+
+    await pullToRefresh();
+
+    expect(screen.getByRole('heading', { name: 'Black ice' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Refine here' })).toBeOnTheScreen();
+  });
+
   test('keeps the area run and says why when it times out', async () => {
     setRefineResponse('timeout');
     await launchHome();
