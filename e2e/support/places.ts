@@ -25,6 +25,7 @@ export async function seedPlaces(page: Page, sites: readonly Site[]): Promise<vo
   const places = sites.map((site) => ({ ...site, id: randomUUID(), isCurrent: false, createdAt }));
   await page.addInitScript(
     (text) => {
+      if (location.href === 'about:blank') return;
       if (!localStorage.getItem('saved-places')) localStorage.setItem('saved-places', text);
     },
     JSON.stringify({ version: 1, data: { places } }),
