@@ -40,6 +40,7 @@ export default defineConfig([
       'sonarjs/deprecation': 'off',
     },
   },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptConfigs.strictTypeChecked, typescriptConfigs.stylisticTypeChecked],

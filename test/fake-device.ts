@@ -8,11 +8,13 @@ import type { Position } from '@/domain/position';
 
 import { fakeApi } from './fake-api';
 import { LILLEHAMMER } from './fixtures';
+import { createMemorySecureStore } from './memory-secure-store';
 
 const networkListeners = new Set<(state: NetworkState) => void>();
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 export const secureItems = new Map<string, string>();
+export const fakeSecureStore = createMemorySecureStore(secureItems);
 
 function addListener<Listener>(
   listeners: Set<Listener>,

@@ -10,8 +10,7 @@ import { nativeAdapters } from '@/services/native/native-adapters';
 import type { PlatformAdapters } from '@/services/platform-adapters';
 import type { User } from '@/services/session';
 
-import { secureItems } from './fake-device';
-import { createMemorySecureStore } from './memory-secure-store';
+import { fakeSecureStore, secureItems } from './fake-device';
 import { seedStoredState } from './memory-storage';
 
 export const TEST_USER: User = {
@@ -52,7 +51,7 @@ function createTestAdapters(): PlatformAdapters {
     MapView: lazy(() =>
       Promise.resolve(jest.requireActual<typeof MapboxMapModule>('@/components/map/mapbox-map')),
     ),
-    secureStore: createMemorySecureStore(secureItems),
+    secureStore: fakeSecureStore,
     confirmAction: jest.fn(() => Promise.resolve(true)),
     shareText: jest.fn(() => Promise.resolve()),
     openSystemSettings: jest.fn(() => Promise.resolve()),

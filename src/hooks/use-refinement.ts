@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { ForecastRun } from '@/domain/forecast';
 import type { Place } from '@/domain/place';
 import { describeError } from '@/services/api/api-error';
 import type { AppServices } from '@/services/app-services';

@@ -46,12 +46,12 @@ export function createQuantitySchema(
     const parsed = parseNumberInput(text);
     if (!parsed.isValid) {
       context.addIssue(parsed.message);
-      return z.NEVER;
+      return null;
     }
     if (parsed.value === null) return null;
     if (parsed.value < displayMin || parsed.value > displayMax) {
       context.addIssue(`Enter a value from ${range} ${getUnit(quantity, units).label}.`);
-      return z.NEVER;
+      return null;
     }
     // The stated limits are rounded, so a value at a limit can convert to just beyond it.
     const metricValue = Number(convertToMetric(quantity, parsed.value, units).toFixed(4));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fakeApi } from '@test/fake-api';
-import { secureItems, setConnected } from '@test/fake-device';
+import { fakeSecureStore, secureItems, setConnected } from '@test/fake-device';
 import { createObservationValues } from '@test/fake-observation-api';
 import { createRun } from '@test/fixtures';
 import { typeText } from '@test/form-events';
@@ -15,7 +15,6 @@ import {
   TEST_TOKEN,
   TEST_USER,
 } from '@test/launch-app';
-import { createMemorySecureStore } from '@test/memory-secure-store';
 import { seedStoredState, storedItems } from '@test/memory-storage';
 
 const NEW_SESSION = { token: 'new-token', user: TEST_USER };
@@ -206,7 +205,7 @@ describe('a signed-in user', () => {
 
   test('sees the forecast if the secure store cannot be read', async () => {
     const secureStore = {
-      ...createMemorySecureStore(secureItems),
+      ...fakeSecureStore,
       getItemAsync: () => Promise.reject(new Error('Could not decrypt.')),
     };
 

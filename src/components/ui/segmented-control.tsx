@@ -2,8 +2,6 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
-
 import { Button } from './button';
 
 interface SegmentedControlProps<Value> {
