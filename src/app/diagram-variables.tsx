@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { DiagramVariableSettings } from '@/components/settings/diagram-variable-settings';
@@ -7,7 +6,6 @@ import { Screen } from '@/components/ui/screen';
 export default function DiagramVariablesRoute(): ReactNode {
   return (
     <Screen kind="pushed">
-      <Stack.Screen options={{ title: 'Diagram variables' }} />
       <DiagramVariableSettings />
     </Screen>
   );

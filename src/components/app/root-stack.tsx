@@ -1,6 +1,7 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { VariablesButton } from '@/components/diagram/variables-button';
 import { HEADING_FONT } from '@/constants/theme';
 import { LightStatusBarContext } from '@/hooks/use-light-status-bar';
 import { useAppColorScheme } from '@/hooks/use-theme';
@@ -21,6 +22,11 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   sheetGrabberVisible: true,
 };
 
+const DIAGRAM_OPTIONS: NativeStackNavigationOptions = {
+  title: '16-day diagram',
+  headerRight: () => <VariablesButton />,
+};
+
 export function RootStack(): ReactNode {
   const colorScheme = useAppColorScheme();
   // The app opens on Home's scene.
@@ -35,7 +41,8 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="summary" options={SHEET_OPTIONS} />
         <Stack.Screen name="sign-in" options={SHEET_OPTIONS} />
         <Stack.Screen name="nearby-reports" options={SHEET_OPTIONS} />
-        <Stack.Screen name="diagram" options={{ title: '16-day diagram' }} />
+        <Stack.Screen name="diagram" options={DIAGRAM_OPTIONS} />
+        <Stack.Screen name="diagram-variables" options={{ title: 'Diagram variables' }} />
         <Stack.Screen name="text" options={{ title: 'Text forecast' }} />
         <Stack.Screen name="map" options={{ title: 'Map' }} />
         <Stack.Screen name="trip" options={{ title: 'Trip' }} />
@@ -43,6 +50,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="edit-observation" options={{ title: 'Edit observation' }} />
         <Stack.Screen name="observation-position" options={{ title: 'Position' }} />
         <Stack.Screen name="set-password" options={{ title: 'Password' }} />
+        <Stack.Screen name="credits" options={{ title: 'Credits and licences' }} />
         <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
       </Stack>
     </LightStatusBarContext>

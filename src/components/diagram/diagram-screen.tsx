@@ -1,4 +1,3 @@
-import { router, Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -7,7 +6,7 @@ import { FreshnessBanner } from '@/components/forecast/freshness-banner';
 import { SourceCredit } from '@/components/forecast/source-credit';
 import { UntreatedRoadNote } from '@/components/forecast/untreated-road-note';
 import { RunCaption } from '@/components/step-details/run-caption';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { MessageCard } from '@/components/ui/message-card';
 import { Screen, ScreenFrame } from '@/components/ui/screen';
 import { Separator } from '@/components/ui/separator';
@@ -20,24 +19,10 @@ import { useSettings } from '@/hooks/use-settings';
 import { DiagramChart } from './diagram-chart';
 import { EnlargedStepCard } from './enlarged-step-card';
 import type { StepCardMode } from './step-card-controls';
+import { openVariables } from './variables-button';
 
 /** In a shorter window, at font scale 1, the step card stays minimized until the first tap. */
 const MIN_OPEN_CARD_WINDOW_HEIGHT = 720;
-
-function openVariables(): void {
-  router.push('/diagram-variables');
-}
-
-const HEADER_OPTIONS = {
-  headerRight: () => (
-    <IconButton
-      icon="settings"
-      label="Diagram variables"
-      isOutlined={false}
-      onPress={openVariables}
-    />
-  ),
-};
 
 export function DiagramScreen(): ReactNode {
   const { run } = useForecast();
@@ -62,7 +47,6 @@ export function DiagramScreen(): ReactNode {
   }
   return (
     <ScreenFrame kind="pushed">
-      <Stack.Screen options={HEADER_OPTIONS} />
       <ScrollView
         style={styles.fill}
         contentContainerStyle={[contentContainerStyle, styles.content]}
