@@ -1,4 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -34,6 +34,15 @@ interface AreaForecasts {
   refreshForecasts: () => Promise<void>;
 }
 
+/** As `combine`, its result keeps its identity until a value changes. */
+function combineResults(results: UseQueryResult<ForecastRun>[]): AreaForecast[] {
+  return results.map(({ data, isPending, error }) => ({
+    run: data ?? null,
+    isLoading: isPending,
+    error,
+  }));
+}
+
 /**
  * Loads the area runs of `targets`, whose ids must be distinct: stored runs first, then a few requests
  * at a time. It loads when the screen gains focus, the targets change or the network returns.
@@ -45,11 +54,7 @@ export function useAreaForecasts(targets: readonly ForecastTarget[]): AreaForeca
     ...createForecastQuery(services, target, 'area'),
     enabled: false,
   }));
-  const forecasts = useQueries({ queries }).map(({ data, isPending, error }) => ({
-    run: data ?? null,
-    isLoading: isPending,
-    error,
-  }));
+  const forecasts = useQueries({ queries, combine: combineResults });
 
   const [wasRestored, setWasRestored] = useState(false);
   const [activeLoadCount, setActiveLoadCount] = useState(0);

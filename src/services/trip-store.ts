@@ -1,3 +1,5 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+
 import { CURRENT_PLACE_ID, type PickedPlace, type Place } from '@/domain/place';
 import type { Position } from '@/domain/position';
 import { findPlaceAt } from '@/domain/saved-places';
@@ -46,7 +48,7 @@ async function copyCurrentPlaceRun(services: AppServices, position: Position): P
 }
 
 /** Reads the last trip and its stored runs, so that the first render shows a verdict. */
-export async function loadTripStore(services: AppServices): Promise<TripStore> {
+async function loadTripStore(services: AppServices): Promise<TripStore> {
   const { getState, subscribe, updateState } = await loadPersistedStore({
     key: 'trip',
     version: 1,
@@ -74,4 +76,14 @@ export async function loadTripStore(services: AppServices): Promise<TripStore> {
   }
 
   return { getState, subscribe, updateTrip, addStop };
+}
+
+/** The query loads the store once and keeps it until the app exits. */
+export function createTripStoreQuery(services: AppServices): UseQueryOptions<TripStore> {
+  return {
+    queryKey: ['trip-store'],
+    queryFn: () => loadTripStore(services),
+    staleTime: 'static',
+    gcTime: Infinity,
+  };
 }

@@ -41,14 +41,15 @@ export function PlacesScreen(): ReactNode {
   const { deletedPlace, deleteWithUndo, undoDeletion } = usePlaceDeletion();
   const { entries, placeCount, isFetching, isSorted, refreshForecasts, deferReorder } =
     useOverviewEntries();
-  const runs = entries.flatMap((entry) => entry.run ?? []);
-  const axis = getOverviewAxis(runs, nowMs);
-  const showsOverview =
-    parseSearchQuery(searchText).query === null && entries.length === placeCount;
 
   useEffect(() => {
     if (isFocused) void syncPlaces(services);
   }, [isFocused, services]);
+
+  const runs = entries.flatMap((entry) => entry.run ?? []);
+  const axis = getOverviewAxis(runs, nowMs);
+  const showsOverview =
+    parseSearchQuery(searchText).query === null && entries.length === placeCount;
 
   async function refreshPlaces(): Promise<void> {
     setIsRefreshing(true);

@@ -4,6 +4,7 @@ import { SECOND_MS } from '@/constants/time';
 import { useServices } from '@/hooks/use-services';
 import type { AppServices } from '@/services/app-services';
 import { createForecastQuery, restoreStoredRun } from '@/services/forecast-queries';
+import { createTripStoreQuery } from '@/services/trip-store';
 
 const START_DELAY_MS = SECOND_MS;
 
@@ -16,11 +17,12 @@ async function preloadRuns(services: AppServices): Promise<void> {
     // Yields, so that touches are handled between two runs.
     await new Promise((resolve) => setTimeout(resolve));
   }
+  await queryClient.query(createTripStoreQuery(services));
 }
 
 /**
- * Reads the stored runs of the saved places one at a time, shortly after launch. The overview needs
- * all of them for its order, and decoding 50 takes longer than drawing it.
+ * Reads the stored runs of the saved places one at a time, then the trip, shortly after launch. The
+ * overview needs every run for its order, and decoding 50 takes longer than drawing it.
  */
 export function RunPreloader(): null {
   const services = useServices();

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import { SECOND_MS } from '@/constants/time';
 import type { Place } from '@/domain/place';
@@ -54,13 +54,15 @@ function applyOrder(
 export function useOverviewEntries(): OverviewEntries {
   const places = useListedPlaces();
   const { forecasts, isRestored, isFetching, refreshForecasts } = useAreaForecasts(places);
-  const sortedEntries = sortByNextHazard(
-    places.flatMap((place, index) => {
+  const nowMs = useNow();
+  // React Compiler does not memoize a value that is passed to a function after a later hook call.
+  const sortedEntries = useMemo(() => {
+    const restoredEntries = places.flatMap((place, index) => {
       const forecast = forecasts[index];
       return forecast && isRestored ? [{ place, ...forecast }] : [];
-    }),
-    useNow(),
-  );
+    });
+    return sortByNextHazard(restoredEntries, nowMs);
+  }, [places, forecasts, isRestored, nowMs]);
   const sortedIds = sortedEntries.map((entry) => entry.place.id);
 
   const [orderedIds, setOrderedIds] = useState(sortedIds);
