@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 import { Root } from '@/root';
 
 import { previewAdapters } from './preview/preview-adapters';
+import { addSystemFont } from './preview/system-font';
 
 const configuredUrl =
   process.env.EXPO_PUBLIC_API_URL ??
@@ -15,4 +16,5 @@ const environment = {
   apiUrl: new URL(configuredUrl, location.origin).href,
 };
 
+addSystemFont();
 registerRootComponent(() => <Root environment={environment} />);
