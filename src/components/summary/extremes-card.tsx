@@ -128,7 +128,12 @@ const styles = StyleSheet.create({
   },
   absentRow: { alignContent: 'center', flexWrap: 'wrap', paddingRight: SPACING.xxl },
   fill: { flex: 1 },
-  columns: { flexDirection: 'row', flexWrap: 'wrap' },
-  labelColumn: { minWidth: '35%', paddingRight: SPACING.xs },
+  columns: {
+    columnGap: SPACING.sm,
+    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  labelColumn: { minWidth: '32%' },
   dayColumn: { flexGrow: 1 },
 });
