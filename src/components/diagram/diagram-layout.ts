@@ -1,7 +1,13 @@
 import { HANGING_FIELDS } from '@/components/charts/chart-paths';
 import type { ForecastRun, ForecastStep } from '@/domain/forecast';
 import type { DiagramVariable } from '@/domain/settings';
-import { STEP_COUNT, STEPS_PER_DAY } from '@/domain/steps';
+import {
+  getStep,
+  getStepStartMs,
+  STEP_COUNT,
+  STEP_DURATION_MS,
+  STEPS_PER_DAY,
+} from '@/domain/steps';
 import type { UnitSystem } from '@/utils/units';
 
 import {
@@ -78,6 +84,16 @@ export function getCenterY({ top, bottom }: Band): number {
 /** `stepOffset` counts from the segment's first step. */
 export function getStepCenterX({ stepWidth }: DiagramLayout, stepOffset: number): number {
   return (stepOffset + 0.5) * stepWidth;
+}
+
+/** Returns the x of `timeMs` in the segment, or null outside it. */
+export function findTimeX(
+  { run, layout, startIndex }: SegmentProps,
+  timeMs: number,
+): number | null {
+  const elapsedMs = timeMs - getStepStartMs(getStep(run, startIndex));
+  const x = (elapsedMs / STEP_DURATION_MS) * layout.stepWidth;
+  return x >= 0 && x < layout.segmentWidth ? x : null;
 }
 
 function clampValue(value: number, min: number, max: number): number {

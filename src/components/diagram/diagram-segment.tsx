@@ -11,7 +11,7 @@ import { ChartLabel } from './chart-label';
 import { SEGMENT_STEP_COUNT, type DiagramLayout, type SegmentProps } from './diagram-layout';
 import { findNightRanges, findTrueRanges, type IndexRange } from './index-ranges';
 import { AlertMarks, ConditionMarks, WindMarks } from './segment-marks';
-import { NowMarker, SelectionMarker, StepTargets } from './segment-selection';
+import { NowLine, SelectionMarker, StepTargets } from './segment-selection';
 import { SegmentSeries } from './segment-series';
 import { SegmentTimeAxis } from './segment-time-axis';
 
@@ -85,7 +85,7 @@ export const DiagramSegment = memo(function DiagramSegment({
               {ROAD_CONDITION_LABELS.unknown}
             </ChartLabel>
           ))}
-      <NowMarker {...segment} />
+      <NowLine {...segment} />
       <SelectionMarker {...segment} />
       <StepTargets {...segment} onPress={onStepPress} />
     </View>

@@ -2,16 +2,12 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { CHART_COLORS } from '@/constants/chart-colors';
-import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
-import { getStep, getStepStartMs, STEP_DURATION_MS } from '@/domain/steps';
+import { OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import { useSelectedStep, useStepActions } from '@/hooks/use-step-selection';
 import { useAppColorScheme, useColors } from '@/hooks/use-theme';
 
-import { ChartLabel } from './chart-label';
-import { getCenterY, type DiagramLayout, type SegmentProps } from './diagram-layout';
-
-const NOW_LABEL_WIDTH = 32;
+import { findTimeX, type DiagramLayout, type SegmentProps } from './diagram-layout';
 
 /** Repeats one column in each plot band, which leaves the panel titles clear. */
 function BandColumns({ layout, style }: { layout: DiagramLayout; style: ViewStyle }): ReactNode {
@@ -20,30 +16,15 @@ function BandColumns({ layout, style }: { layout: DiagramLayout; style: ViewStyl
   ));
 }
 
-export function NowMarker({ run, layout, startIndex }: SegmentProps): ReactNode {
-  const elapsedMs = useNow() - getStepStartMs(getStep(run, startIndex));
+export function NowLine(segment: SegmentProps): ReactNode {
+  const left = findTimeX(segment, useNow());
   const { link } = useColors();
-  const x = (elapsedMs / STEP_DURATION_MS) * layout.stepWidth;
-  if (x < 0 || x >= layout.segmentWidth) return null;
-
-  const width = NOW_LABEL_WIDTH * layout.textScale;
-  const left = Math.min(Math.max(x - width / 2, 0), layout.segmentWidth - width);
+  if (left === null) return null;
   return (
-    <>
-      <BandColumns
-        layout={layout}
-        style={{ backgroundColor: link, left: x, width: OUTLINE_WIDTH }}
-      />
-      <ChartLabel
-        testID="diagram-now"
-        layout={layout}
-        y={getCenterY(layout.hourRow)}
-        color="inverseText"
-        style={[styles.nowLabel, { backgroundColor: link, left, width }]}
-      >
-        Now
-      </ChartLabel>
-    </>
+    <BandColumns
+      layout={segment.layout}
+      style={{ backgroundColor: link, left, width: OUTLINE_WIDTH }}
+    />
   );
 }
 
@@ -101,7 +82,6 @@ export function StepTargets({
 
 const styles = StyleSheet.create({
   column: { position: 'absolute' },
-  nowLabel: { borderRadius: SPACING.xs, fontWeight: '600', textAlign: 'center' },
   targets: { flexDirection: 'row', inset: 0, position: 'absolute' },
   target: { flex: 1 },
 });

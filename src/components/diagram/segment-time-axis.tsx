@@ -9,22 +9,40 @@ import { useColors } from '@/hooks/use-theme';
 import { useTimeFormatter } from '@/hooks/use-time-formatter';
 
 import { ChartLabel } from './chart-label';
-import { getCenterY, type SegmentProps } from './diagram-layout';
+import { findTimeX, getCenterY, type SegmentProps } from './diagram-layout';
 
 const STEPS_PER_HOUR_LABEL = 2;
 
-/** Labels the days that start in the segment, and hours above and below the panels. */
+/** Widths at text scale 1. */
+const HOUR_LABEL_WIDTH = 20;
+const NOW_LABEL_WIDTH = 32;
+
+function findNowLabelBounds(
+  segment: SegmentProps,
+  nowMs: number,
+): { left: number; width: number } | null {
+  const x = findTimeX(segment, nowMs);
+  if (x === null) return null;
+  const { textScale, segmentWidth } = segment.layout;
+  const width = NOW_LABEL_WIDTH * textScale;
+  return { left: Math.min(Math.max(x - width / 2, 0), segmentWidth - width), width };
+}
+
+/** Labels the days that start in the segment, the hours above and below the panels, and now. */
 export function SegmentTimeAxis({
-  run,
-  layout,
-  startIndex,
-  steps,
   days,
+  ...segment
 }: SegmentProps & { days: ForecastDay[] }): ReactNode {
+  const { run, layout, startIndex, steps } = segment;
   const time = useTimeFormatter(run);
   const nowMs = useNow();
   const colors = useColors();
   const { stepWidth, dayRow, hourRow, footerRow } = layout;
+  const nowBounds = findNowLabelBounds(segment, nowMs);
+  const overlapsNowLabel = (left: number): boolean =>
+    nowBounds !== null &&
+    left < nowBounds.left + nowBounds.width &&
+    left + HOUR_LABEL_WIDTH * layout.textScale > nowBounds.left;
 
   return (
     <>
@@ -53,9 +71,11 @@ export function SegmentTimeAxis({
         const style = { left: offset * stepWidth + SPACING.xxs };
         return (
           <Fragment key={step.time}>
-            <ChartLabel layout={layout} y={getCenterY(hourRow)} style={style}>
-              {hour}
-            </ChartLabel>
+            {!overlapsNowLabel(style.left) && (
+              <ChartLabel layout={layout} y={getCenterY(hourRow)} style={style}>
+                {hour}
+              </ChartLabel>
+            )}
             <ChartLabel
               layout={layout}
               y={getCenterY(footerRow)}
@@ -67,8 +87,22 @@ export function SegmentTimeAxis({
           </Fragment>
         );
       })}
+      {nowBounds && (
+        <ChartLabel
+          testID="diagram-now"
+          layout={layout}
+          y={getCenterY(hourRow)}
+          color="inverseText"
+          style={[styles.nowLabel, nowBounds, { backgroundColor: colors.link }]}
+        >
+          Now
+        </ChartLabel>
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ outlook: { fontWeight: '400' } });
+const styles = StyleSheet.create({
+  outlook: { fontWeight: '400' },
+  nowLabel: { borderRadius: SPACING.xs, fontWeight: '600', textAlign: 'center' },
+});
