@@ -17,8 +17,8 @@ import {
   type ChartPoint,
 } from './chart-paths';
 
-export const OVERLAY_CURVE_FIELDS = ['airTempC', 'surfaceTempC'] as const;
-export const OVERLAY_BAR_FIELDS = ['newSnowCm', 'surfaceWaterMm'] as const;
+const OVERLAY_CURVE_FIELDS = ['airTempC', 'surfaceTempC'] as const;
+const OVERLAY_BAR_FIELDS = ['newSnowCm', 'surfaceWaterMm'] as const;
 
 /** Vertical positions in the chart. The time labels follow below `bottom`. */
 export const OVERLAY_ROWS = {

@@ -6,7 +6,7 @@ export interface Size {
 }
 
 /** Points per stage unit at which the stage covers `size` without distortion. */
-export function getStageScale(size: Size): number {
+function getStageScale(size: Size): number {
   const { stage } = SCENE_FRAMES;
   return Math.max(size.width / stage.width, size.height / stage.height);
 }

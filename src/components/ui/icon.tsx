@@ -9,7 +9,6 @@ const SYMBOLS = {
   account: ['person.crop.circle', 'account_circle'],
   arrowDown: ['arrow.down', 'arrow_downward'],
   arrowUp: ['arrow.up', 'arrow_upward'],
-  calendar: ['calendar', 'calendar_month'],
   check: ['checkmark', 'check'],
   checkboxOff: ['square', 'check_box_outline_blank'],
   checkboxOn: ['checkmark.square.fill', 'check_box'],
