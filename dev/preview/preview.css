@@ -1,5 +1,5 @@
 /* Restyles the browser's text-only NativeTabs bar to resemble the phone's. */
-[class*='nativeTabsContainer'] {
+div[class*='nativeTabsContainer'] {
   flex-direction: column-reverse;
 }
 
