@@ -48,6 +48,21 @@ test('acceptance 7: after sign-in, "snow, 12 cm" corrects the current step and i
   await expect(getCards(page)).toHaveText([/Snow 12 cm/]);
 });
 
+test('a report returns to the corrected card on a Home that was scrolled down', async ({
+  page,
+}) => {
+  await openHome(page, createPosition());
+  await page.getByTestId('day-list').scrollIntoViewIfNeeded();
+  await selectTab(page, 'Observe');
+  await pressButton(page, 'Sign in');
+  await signInByCode(page, createEmail());
+
+  await reportSurface(page, 'Ice');
+
+  await expect(getBadge(page)).toBeInViewport();
+  await expect(page.getByTestId('compact-header')).toBeHidden();
+});
+
 test('acceptance 8: deleting an observation removes it and reverts the forecast', async ({
   page,
 }) => {

@@ -3,19 +3,20 @@ import { MAX_SAVED_PLACE_COUNT } from '@/domain/saved-places';
 import { refreshCurrentPlace } from '@/services/current-place';
 import { savePlace } from '@/services/place-editing';
 import { loadPlace } from '@/services/place-loading';
-import { showTab } from '@/utils/navigation';
 
 import { useServices, useStore } from './use-services';
+import { useShowForecast } from './use-show-forecast';
 
 /** The returned function saves a place if it is new and shows it on Home. It returns false at the limit. */
 export function useOpenPlace(): (place: PickedPlace) => boolean {
   const services = useServices();
+  const showForecast = useShowForecast();
   return (place) => {
     const placeId = place.id ?? savePlace(services, place)?.id;
     if (placeId === undefined) return false;
     if (placeId === CURRENT_PLACE_ID) refreshCurrentPlace(services);
     loadPlace(services, placeId);
-    showTab('/');
+    showForecast();
     return true;
   };
 }

@@ -43,6 +43,7 @@ export interface AppServices extends AppEnvironment {
   failedSaves: Store<FailedSaves>;
   /** Follows the latest evidence: a network event or the outcome of a request. */
   isOffline: Store<boolean>;
+  isHomeScrollResetPending: Store<boolean>;
   lastInteractionMs: Store<number>;
   location: Store<LocationState>;
   placeLoad: Store<PlaceLoad>;
@@ -121,6 +122,7 @@ export async function loadAppServices(environment: AppEnvironment): Promise<AppS
     placeSelection,
     failedSaves,
     isOffline,
+    isHomeScrollResetPending: createStore(false),
     lastInteractionMs: createStore(Date.now()),
     location: createStore<LocationState>({ status: 'locating', phonePosition: null }),
     placeLoad: createStore<PlaceLoad>({ isSummaryPending: true, isAwaitingLaunchPosition: true }),

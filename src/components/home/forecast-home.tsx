@@ -6,6 +6,7 @@ import { OVERLAY_COLORS } from '@/constants/overlay-colors';
 import type { ForecastRun } from '@/domain/forecast';
 import { useForecast } from '@/hooks/use-forecast';
 import { useScreenInsets } from '@/hooks/use-screen-layout';
+import { useServices } from '@/hooks/use-services';
 import { useSettings } from '@/hooks/use-settings';
 import { useColors } from '@/hooks/use-theme';
 
@@ -28,6 +29,7 @@ export function ForecastHome({
   run: ForecastRun;
 }): ReactNode {
   const { refreshForecast } = useForecast();
+  const { isHomeScrollResetPending } = useServices();
   const { airMinus } = useSettings();
   const colors = useColors();
   const insets = useScreenInsets('tab');
@@ -43,8 +45,13 @@ export function ForecastHome({
   const viewportHeight = measuredHeight ?? windowHeight - insets.bottom - STEP_BAR_HEIGHT;
   const layout = getHomeLayout({ viewportHeight, topInset: insets.top, fontScale, airMinus });
 
-  // The first page fills the screen exactly, so the indicator is the hint that more follows.
-  useFocusEffect(() => scrollViewRef.current?.flashScrollIndicators());
+  useFocusEffect(() => {
+    if (isHomeScrollResetPending.getState())
+      scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    isHomeScrollResetPending.updateState(() => false);
+    // The first page fills the screen exactly, so the indicator is the hint that more follows.
+    scrollViewRef.current?.flashScrollIndicators();
+  });
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);

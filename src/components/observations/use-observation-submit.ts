@@ -9,10 +9,10 @@ import { findAffectedPlace } from '@/domain/observation';
 import type { Position } from '@/domain/position';
 import type { OwnObservation } from '@/domain/queued-observations';
 import { useServices } from '@/hooks/use-services';
+import { useShowForecast } from '@/hooks/use-show-forecast';
 import { createId } from '@/services/create-id';
 import type { SendResult } from '@/services/observation-queue';
 import { getViewedPlace, loadPlace } from '@/services/place-loading';
-import { showTab } from '@/utils/navigation';
 
 import { showRejection, type ObservationFormHandle } from './use-observation-form';
 import { useKnownPlaces } from './use-observation-places';
@@ -65,6 +65,7 @@ export function useObservationSubmit(
   const services = useServices();
   const navigation = useNavigation();
   const places = useKnownPlaces();
+  const showForecast = useShowForecast();
   const [heldId, setHeldId] = useHeldEntry(form);
 
   function showResult(position: Position): void {
@@ -77,7 +78,7 @@ export function useObservationSubmit(
     }
     loadPlace(services, place.id);
     services.placeLoad.updateState((state) => ({ ...state, isSummaryPending: false }));
-    showTab('/');
+    showForecast();
   }
 
   function handleResult(result: SendResult, observation: OwnObservation): void {
