@@ -98,7 +98,7 @@ test('acceptance 9: reopening offline shows the same data with the offline banne
   const expectedTexts = await dayRows.allTextContents();
 
   await goOffline(page);
-  await page.reload();
+  await page.goto('/');
 
   await expect(page.getByText(/^Offline, updated /)).toBeVisible();
   await expect(dayRows).toHaveText(expectedTexts);

@@ -116,7 +116,7 @@ test('a report made offline survives a restart and is sent once on reconnect', a
   await goOffline(page);
   await reportSurface(page, 'Ice');
   await expect(page.getByText('1 report waiting to send')).toBeVisible();
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('1 report waiting to send')).toBeVisible();
 
   await goOnline(page);

@@ -119,7 +119,7 @@ test('places overview: stored runs show offline with their age', async ({ page }
 
   await goOffline(page);
   await shiftClock(page, 2 * HOUR_MS);
-  await page.reload();
+  await page.goto('/places');
 
   await expect(page.getByText('Offline. Showing saved forecasts.')).toBeVisible();
   const rows = page.getByTestId('overview-row');
@@ -178,7 +178,7 @@ test('places overview: two phones merge, and a deletion wins over an offline ren
 
   await expect.poll(fetchAccountNames).toEqual(['Bridge', 'Site 03']);
   await expect.poll(() => readSortedNames(page)).toEqual(['Bridge', 'Site 03']);
-  await otherPage.reload();
+  await otherPage.goto('/places');
   await expect.poll(() => readSortedNames(otherPage)).toEqual(['Bridge', 'Site 03']);
   await otherContext.close();
 });

@@ -81,7 +81,7 @@ test('saved places: a rename, a deletion and an undo survive a restart', async (
   await pressRowAction(page, 'Site 02', 'Delete');
   await pressRowAction(page, 'Depot north', 'Delete');
   await pressButton(page, 'Undo');
-  await page.reload();
+  await page.goto('/places');
 
   await expect(page.getByTestId('overview-name')).toHaveText(['Depot north']);
 });

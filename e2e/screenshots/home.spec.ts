@@ -87,16 +87,16 @@ test('refine', async ({ page }) => {
 test('stored run', async ({ page }) => {
   await openHome(page, LILLEHAMMER);
   await page.route(FORECAST_URL, (route) => route.fulfill({ status: 503 }));
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('Couldn’t refresh')).toBeVisible();
   await captureScreen(page, 'home-refresh-failed');
   await page.unrouteAll();
   await goOffline(page);
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('Offline, updated')).toBeVisible();
   await captureScreen(page, 'home-offline');
   await shiftClock(page, 17 * DAY_MS);
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('This forecast has expired')).toBeVisible();
   await captureScreen(page, 'home-expired');
 });

@@ -99,7 +99,7 @@ test('Observe, offline and far from the place', async ({ page }) => {
   await openHomeSignedIn(page, position);
   await goOffline(page);
   await page.context().setGeolocation({ latitude: position.lat + 0.04, longitude: position.lon });
-  await page.reload();
+  await page.goto('/');
   await selectTab(page, 'Observe');
   await chooseSurface(page, 'Ice');
   await expect(page.getByRole('button', { name: 'Use my position' })).toBeVisible();

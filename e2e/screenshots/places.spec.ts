@@ -71,7 +71,7 @@ test('places overview', async ({ page }) => {
 
   await goOffline(page);
   await shiftClock(page, 5 * HOUR_MS);
-  await page.reload();
+  await page.goto('/places');
   await expect(page.getByText('Offline. Showing saved forecasts.')).toBeVisible();
   await captureScreen(page, 'places-offline');
 
