@@ -6,8 +6,8 @@ import { AppState } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { useIsOffline } from '@/hooks/use-connection';
 import { useServices, useStore } from '@/hooks/use-services';
+import { useShowForecast } from '@/hooks/use-show-forecast';
 import { loadCurrentPlace, locatePhone } from '@/services/place-loading';
-import { showTab } from '@/utils/navigation';
 
 import { LocationBanner } from './location-banner';
 
@@ -15,13 +15,14 @@ import { LocationBanner } from './location-banner';
 export function LocationPrompt(): ReactNode {
   const services = useServices();
   const navigation = useNavigation();
+  const showForecast = useShowForecast();
   const isOffline = useIsOffline();
   const { status } = useStore(services.location);
   const { currentPlace } = useStore(services.placeSelection);
   const { mutate, isIdle, isPending } = useMutation({
     mutationFn: () => loadCurrentPlace(services),
     onSuccess: (newStatus) => {
-      if (newStatus === 'located' && navigation.isFocused()) showTab('/');
+      if (newStatus === 'located' && navigation.isFocused()) showForecast();
     },
   });
 
