@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@/constants/time';
+import { clampValue } from '@/utils/numbers';
 
 import type { ForecastRun, ForecastStep } from './forecast';
 
@@ -43,7 +44,7 @@ export function findStepAt(run: ForecastRun, timeMs: number): ForecastStep | und
 
 /** Returns the index of the step that contains `timeMs`, clamped to the run. */
 export function getNearestStepIndex(run: ForecastRun, timeMs: number): number {
-  return Math.min(Math.max(getUnboundedStepIndex(run, timeMs), 0), run.steps.length - 1);
+  return clampValue(getUnboundedStepIndex(run, timeMs), 0, run.steps.length - 1);
 }
 
 export function isRunExpired(run: ForecastRun, nowMs: number): boolean {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { parseNumberInput } from '@/utils/numbers';
+import { clampValue, parseNumberInput } from '@/utils/numbers';
 import { normalizeSpaces } from '@/utils/text';
 
 export const MINUTES_PER_HOUR = 60;
@@ -24,7 +24,7 @@ export function formatDuration(durationMinutes: number): string {
 export function stepDuration(durationMinutes: number, direction: 1 | -1): number {
   const round = direction > 0 ? Math.floor : Math.ceil;
   const incrementCount = round(durationMinutes / DURATION_INCREMENT_MINUTES) + direction;
-  return Math.min(Math.max(incrementCount * DURATION_INCREMENT_MINUTES, 0), MAX_DURATION_MINUTES);
+  return clampValue(incrementCount * DURATION_INCREMENT_MINUTES, 0, MAX_DURATION_MINUTES);
 }
 
 /** Rewrites "1 Hour 30 mins", "1:30" and "1 30" as "1h30m" or "1h30". */

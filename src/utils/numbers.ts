@@ -1,6 +1,10 @@
 const MINUS_SIGN = '−';
 const LEADING_MINUS = /^[\p{Pd}−]\s*/u;
 
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
 /** Formats with exactly `decimalCount` decimals, a typographic minus and no negative zero. */
 export function formatFixed(value: number, decimalCount: number): string {
   const magnitude = Math.abs(value).toFixed(decimalCount);

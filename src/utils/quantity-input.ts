@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { formatNumber, parseNumberInput } from './numbers';
+import { clampValue, formatNumber, parseNumberInput } from './numbers';
 import {
   convertToDisplay,
   convertToMetric,
@@ -55,6 +55,6 @@ export function createQuantitySchema(
     }
     // The stated limits are rounded, so a value at a limit can convert to just beyond it.
     const metricValue = Number(convertToMetric(quantity, parsed.value, units).toFixed(4));
-    return Math.min(Math.max(metricValue, min), max);
+    return clampValue(metricValue, min, max);
   });
 }

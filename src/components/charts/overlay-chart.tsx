@@ -9,6 +9,7 @@ import type { StepRange } from '@/domain/overlay-range';
 import { getStep, STEPS_PER_DAY } from '@/domain/steps';
 import { useSelectedStep, useStepActions } from '@/hooks/use-step-selection';
 import { useWordingContext } from '@/hooks/use-wording-context';
+import { clampValue } from '@/utils/numbers';
 
 import { createOverlayGeometry, OVERLAY_ROWS, type OverlayGeometry } from './overlay-geometry';
 import { LABEL_LINE_HEIGHT, useOverlayLabelScale } from './overlay-label';
@@ -74,7 +75,7 @@ export function OverlayChart({ run, range, width, label }: OverlayChartProps): R
   function selectStepAt({ x }: { x: number }): void {
     const stepCount = range.endIndex - range.startIndex;
     const offset = Math.floor(((x - axisWidth) / plotWidth) * stepCount);
-    selectStep(getStep(run, range.startIndex + Math.min(Math.max(offset, 0), stepCount - 1)));
+    selectStep(getStep(run, range.startIndex + clampValue(offset, 0, stepCount - 1)));
   }
 
   const gesture = useScrubGesture('overlay', selectStepAt);

@@ -7,6 +7,7 @@ import { containsIndex, type StepRange } from '@/domain/overlay-range';
 import { getStepCondition, type RoadCondition } from '@/domain/road-condition';
 import { getStepStartMs, groupStepsByDay, STEPS_PER_DAY } from '@/domain/steps';
 import type { WordingContext } from '@/domain/wording-context';
+import { clampValue } from '@/utils/numbers';
 import { formatDegrees, getUnit } from '@/utils/units';
 
 import {
@@ -154,7 +155,7 @@ export function createOverlayGeometry(
     plotBottom,
   ]);
 
-  const triangleSize = Math.min(Math.max(stepWidth - 1, 7), 11);
+  const triangleSize = clampValue(stepWidth - 1, 7, 11);
   const alertXs = steps.flatMap((step, offset) =>
     getStepAlerts(step, thresholds).length > 0 ? getX(offset) : [],
   );

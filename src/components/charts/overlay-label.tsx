@@ -3,6 +3,7 @@ import { Text, useWindowDimensions, type TextProps } from 'react-native';
 
 import { OVERLAY_COLORS } from '@/constants/overlay-colors';
 import { useSettings } from '@/hooks/use-settings';
+import { clampValue } from '@/utils/numbers';
 
 export const LABEL_LINE_HEIGHT = 14;
 
@@ -15,7 +16,7 @@ const MAX_LABEL_SCALE = 1.35;
 export function useOverlayLabelScale(): number {
   const { fontScale } = useWindowDimensions();
   const { airMinus } = useSettings();
-  return Math.min(Math.max(fontScale, airMinus ? AIR_MINUS_SCALE : 1), MAX_LABEL_SCALE);
+  return clampValue(fontScale, airMinus ? AIR_MINUS_SCALE : 1, MAX_LABEL_SCALE);
 }
 
 /** Text whose size the chart's layout knows in advance. `scale` comes from useOverlayLabelScale. */

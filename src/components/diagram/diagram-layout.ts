@@ -8,6 +8,7 @@ import {
   STEP_DURATION_MS,
   STEPS_PER_DAY,
 } from '@/domain/steps';
+import { clampValue } from '@/utils/numbers';
 import type { UnitSystem } from '@/utils/units';
 
 import {
@@ -94,10 +95,6 @@ export function findTimeX(
   const elapsedMs = timeMs - getStepStartMs(getStep(run, startIndex));
   const x = (elapsedMs / STEP_DURATION_MS) * layout.stepWidth;
   return x >= 0 && x < layout.segmentWidth ? x : null;
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 function getMainPanelHeight(windowHeight: number): number {

@@ -7,6 +7,7 @@ import { getStepStartMs, type ForecastDay } from '@/domain/steps';
 import { useNow } from '@/hooks/use-now';
 import { useColors } from '@/hooks/use-theme';
 import { useTimeFormatter } from '@/hooks/use-time-formatter';
+import { clampValue } from '@/utils/numbers';
 
 import { ChartLabel } from './chart-label';
 import { findTimeX, getCenterY, type SegmentProps } from './diagram-layout';
@@ -25,7 +26,7 @@ function findNowLabelBounds(
   if (x === null) return null;
   const { textScale, segmentWidth } = segment.layout;
   const width = NOW_LABEL_WIDTH * textScale;
-  return { left: Math.min(Math.max(x - width / 2, 0), segmentWidth - width), width };
+  return { left: clampValue(x - width / 2, 0, segmentWidth - width), width };
 }
 
 /** Labels the days that start in the segment, the hours above and below the panels, and now. */

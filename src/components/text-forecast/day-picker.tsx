@@ -21,6 +21,7 @@ import type { ForecastDay } from '@/domain/steps';
 import { useSettings } from '@/hooks/use-settings';
 import { useColors } from '@/hooks/use-theme';
 import { useTimeFormatter } from '@/hooks/use-time-formatter';
+import { clampValue } from '@/utils/numbers';
 
 const CHIP_WIDTH = 54;
 const CHIP_GAP = 6;
@@ -89,7 +90,7 @@ interface DayPickerProps {
 export function DayPicker({ run, days, selectedIndex, onSelect }: DayPickerProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const listRef = useRef<FlatList<ForecastDay>>(null);
-  const chipWidth = CHIP_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const chipWidth = CHIP_WIDTH * clampValue(fontScale, 1, MAX_FONT_SCALE);
   const itemWidth = chipWidth + CHIP_GAP;
   const visibleCount = Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / itemWidth);
   const firstIndex = Math.max(Math.min(selectedIndex - 2, days.length - visibleCount + 1), 0);

@@ -11,6 +11,7 @@ import type { ForecastRun } from '@/domain/forecast';
 import { STRIP_HOUR_COUNT, type Departure } from '@/domain/trip-rating';
 import { formatDepartureTime, getTripVerdict } from '@/domain/trip-wording';
 import { useColors } from '@/hooks/use-theme';
+import { clampValue } from '@/utils/numbers';
 
 import { SafestMarker, StripAxis } from './strip-labels';
 import { StripPlot } from './strip-plot';
@@ -67,7 +68,7 @@ export function DepartureStrip({
 
   function selectDepartureAt({ x }: { x: number }): void {
     const index = Math.floor((x - PLOT_INSET) / slotWidth);
-    const timeMs = timesMs[Math.min(Math.max(index, 0), timesMs.length - 1)];
+    const timeMs = timesMs[clampValue(index, 0, timesMs.length - 1)];
     if (timeMs !== undefined) onSelect(timeMs);
   }
 

@@ -7,6 +7,7 @@ import type { ForecastRun } from '@/domain/forecast';
 import type { Departure } from '@/domain/trip-rating';
 import { getSafestLabel } from '@/domain/trip-wording';
 import { useTimeFormatter } from '@/hooks/use-time-formatter';
+import { clampValue } from '@/utils/numbers';
 
 /** The labels have fixed positions, so they stop growing at this font scale. */
 const MAX_LABEL_SCALE = 1.6;
@@ -38,7 +39,7 @@ export function SafestMarker({
   const markerStyle = {
     backgroundColor: CONDITION_COLORS[departure.worstArrival.condition],
     height,
-    left: Math.min(Math.max(centeredLeft, -SPACING.md), width - markerWidth + SPACING.md),
+    left: clampValue(centeredLeft, -SPACING.md, width - markerWidth + SPACING.md),
     width: markerWidth,
   };
   return (
